@@ -1,0 +1,28 @@
+import type { Router } from "express";
+import type { Logger } from "pino";
+import type { Sequelize } from "sequelize";
+import type { Clock } from "./clock.ts";
+import type { EventBus } from "./events.ts";
+import type { JobScheduler } from "./jobs.ts";
+import type { LiveChannel } from "./live/live-channel.ts";
+import type { Settings } from "./settings.ts";
+import type { StripModels } from "./strips/models.ts";
+
+/** What every feature is given. */
+export interface ServerContext {
+  settings: Settings;
+  clock: Clock;
+  logger: Logger;
+  database: Sequelize;
+  models: StripModels;
+  events: EventBus;
+  jobs: JobScheduler;
+  live: LiveChannel;
+}
+
+/** A feature adds its routes to these, with paths relative to `/api`. */
+export interface ApiRouters {
+  anonymous: Router;
+  /** Requests reach this router only with a valid session and within the account's rate limit. */
+  authenticated: Router;
+}
