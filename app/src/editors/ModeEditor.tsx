@@ -1,0 +1,3 @@
+export function ModeEditor(): null {
+  return null;
+}

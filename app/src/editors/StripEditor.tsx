@@ -1,0 +1,3 @@
+export function StripEditor(): null {
+  return null;
+}

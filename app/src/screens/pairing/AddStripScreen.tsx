@@ -1,0 +1,3 @@
+export function AddStripScreen(): null {
+  return null;
+}

@@ -1,0 +1,24 @@
+import WifiManager from "react-native-wifi-reborn";
+import { getHotspotQuery, type HotspotConnector } from "./hotspot-connector";
+import { PairingError } from "./pairing-error";
+import { STRIP_SETUPS } from "./strip-setups";
+
+/** iOS routes a local address over Wi-Fi without a binding. It cannot scan, so it joins by SSID prefix. */
+export function createIosHotspotConnector(): HotspotConnector {
+  let configurationName = "";
+  return {
+    async joinHotspot(target) {
+      const query = getHotspotQuery(target);
+      configurationName = "name" in query ? query.name : query.prefix;
+      try {
+        if ("name" in query) await WifiManager.connectToSSID(query.name);
+        else await WifiManager.connectToSSIDPrefix(query.prefix);
+      } catch {
+        throw new PairingError("hotspotNotJoined");
+      }
+      return STRIP_SETUPS[target.protocol].hotspotUrl;
+    },
+
+    leaveHotspot: () => WifiManager.disconnectFromSSID(configurationName),
+  };
+}

@@ -1,0 +1,3 @@
+export function ModesTab(): null {
+  return null;
+}
