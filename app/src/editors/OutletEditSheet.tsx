@@ -1,0 +1,3 @@
+export function OutletEditSheet(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RunHistoryScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RunResultSheet(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StripDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,32 @@
+import { summarizeRun, type CommandOutcome, type Run } from "@qabas/contract";
+
+/** Fills in the pending entries whose commands have ended. Returns `run` itself when there are none. */
+export function applyOutcomes(run: Run, outcomes: ReadonlyMap<string, CommandOutcome>): Run {
+  if (run.done) return run;
+  const entries = run.entries.map((entry) => {
+    const outcome = entry.result === "pending" && entry.cmdId !== null ? outcomes.get(entry.cmdId) : undefined;
+    return outcome ? { ...entry, result: outcome } : entry;
+  });
+  const hasChanged = entries.some((entry, index) => entry !== run.entries[index]);
+  return hasChanged ? { ...run, ...summarizeRun(entries), entries } : run;
+}
+
+function getOutcomes(run: Run): Map<string, CommandOutcome> {
+  const outcomes = new Map<string, CommandOutcome>();
+  for (const { cmdId, result } of run.entries) {
+    const hasOutcome = result === "acked" || result === "failed" || result === "timeout";
+    if (cmdId !== null && hasOutcome) outcomes.set(cmdId, result);
+  }
+  return outcomes;
+}
+
+/** Adds `run` to a list that is newest first. A stale copy never makes a decided entry pending again. */
+export function mergeRun(runs: Run[], run: Run): Run[] {
+  const known = runs.find(({ id }) => id === run.id);
+  if (known) return runs.map((current) => (current === known ? applyOutcomes(run, getOutcomes(known)) : current));
+  return [run, ...runs].sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+}
+
+export function hasFailures(run: Run): boolean {
+  return run.done && run.applied < run.total;
+}

@@ -1,0 +1,65 @@
+import type { Run } from "@qabas/contract";
+import { create } from "zustand";
+import type { FailureCode } from "../api/api-error";
+import { mergeRun } from "./live/run-results";
+
+const RUN_HISTORY_LENGTH = 20;
+
+/** A run that this phone asked for, until the server is known to have stored it. */
+export interface RunRequest extends Pick<Run, "id" | "kind" | "subjectId" | "name" | "createdAt" | "deadline"> {
+  /** The run whose unconfirmed entries this one sends again. */
+  retriedRunId: string | null;
+  /**
+   * `unanswered`: the server may or may not have started the run. `undelivered`: it had not by the deadline, so it
+   * never will. A failure code is the server's refusal.
+   */
+  status: "sending" | "unanswered" | "undelivered" | FailureCode;
+}
+
+interface RunsState {
+  /** Newest first. */
+  runs: Run[];
+  /** Newest first. */
+  requests: RunRequest[];
+  /** The runs and requests whose notice the owner has closed on Home. */
+  dismissedIds: string[];
+  /** The run or request in the result sheet. */
+  openRunId: string | null;
+}
+
+export const useRunsStore = create<RunsState>(() => ({ runs: [], requests: [], dismissedIds: [], openRunId: null }));
+
+export function isStoredRun(run: Run | RunRequest): run is Run {
+  return "entries" in run;
+}
+
+export function storeRuns(received: Run[]): void {
+  useRunsStore.setState((state) => ({
+    runs: received.reduceRight(mergeRun, state.runs).slice(0, RUN_HISTORY_LENGTH),
+    requests: state.requests.filter((request) => !received.some((run) => run.id === request.id)),
+  }));
+}
+
+export function setRequestStatus(runId: string, status: RunRequest["status"]): void {
+  useRunsStore.setState(({ requests }) => ({
+    requests: requests.map((request) => (request.id === runId ? { ...request, status } : request)),
+  }));
+}
+
+export function openRunResult(runId: string): void {
+  useRunsStore.setState({ openRunId: runId });
+}
+
+export function closeRunResult(): void {
+  useRunsStore.setState({ openRunId: null });
+}
+
+export function dismissRunNotice(runId: string): void {
+  useRunsStore.setState(({ dismissedIds }) => ({
+    dismissedIds: [runId, ...dismissedIds].slice(0, 2 * RUN_HISTORY_LENGTH),
+  }));
+}
+
+export function useOpenRun(): Run | RunRequest | undefined {
+  return useRunsStore(({ runs, requests, openRunId }) => [...runs, ...requests].find(({ id }) => id === openRunId));
+}

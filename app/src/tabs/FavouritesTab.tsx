@@ -1,0 +1,3 @@
+export function FavouritesTab(): null {
+  return null;
+}

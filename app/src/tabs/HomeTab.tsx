@@ -1,0 +1,3 @@
+export function HomeTab(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+import { t } from "i18next";
+import { getErrorCode } from "../api/api-error";
+
+/** The Arabic message for a failed request. Anything but an `ApiError` reads as an unexpected error. */
+export function describeError(error: unknown): string {
+  return t(`errors.${getErrorCode(error)}`);
+}
