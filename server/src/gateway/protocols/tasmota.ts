@@ -1,0 +1,165 @@
+import { LIMITS, type CommandMessage } from "@qabas/contract";
+import type { Clock } from "../../clock.ts";
+import { mergeReports } from "../merge-reports.ts";
+import type { StripInfo, StripReport } from "../types.ts";
+import { CommandProgress, listOutletIndexes } from "./command-progress.ts";
+import { parseObject, readInfo, readMacSerial, readObject, readWatts, type JsonObject } from "./payload.ts";
+import type { StripChannel, Translation, Translator } from "./translator.ts";
+import { WriteLog } from "./write-log.ts";
+
+const STATUS_PAGES = { firmware: "2", network: "5", sensors: "10", state: "11" };
+/** `WifiConfig 4` retries a failed join without opening the hotspot. */
+const WIFI_CONFIG_RETRY = "4";
+const METER_SETTLING_MS = 3000;
+// A device with one relay omits the number.
+const POWER_KEY = /^POWER([1-9]\d?)?$/;
+const STATE_TEXTS = new Map(Object.entries({ ON: true, "1": true, OFF: false, "0": false }));
+
+interface RelayState {
+  index: number;
+  on: boolean;
+}
+
+function readRelayStates(message: JsonObject): RelayState[] {
+  return Object.entries(message).flatMap(([key, value]) => {
+    const match = POWER_KEY.exec(key);
+    const index = Number(match?.[1] ?? 1) - 1;
+    const on = match && typeof value === "string" ? STATE_TEXTS.get(value.toUpperCase()) : undefined;
+    return on !== undefined && index < LIMITS.outletsPerStrip ? [{ index, on }] : [];
+  });
+}
+
+/** The channels of a meter may be mains phases rather than outlets, so only their sum is used. */
+function readTotalWatts(power: unknown): number | undefined {
+  const channels: unknown[] = Array.isArray(power) && power.length > 0 ? power : [power];
+  return readWatts(channels.reduce((sum: number, watts) => sum + (readWatts(watts) ?? NaN), 0));
+}
+
+/** Tasmota: text commands, replies without ids, and one meter for the whole strip. */
+export class TasmotaTranslator implements Translator {
+  readonly commandTopic: string;
+  private readonly writeLog: WriteLog;
+  private readonly progress = new CommandProgress();
+  private readonly identity: Partial<StripInfo> = {};
+  private info: StripInfo | undefined;
+  private isHotspotClosePending = false;
+  /** What the latest JSON reply stated. The firmware repeats it in plain text, which is not a second reply. */
+  private expectedDuplicates: RelayState[] = [];
+
+  constructor(
+    private readonly channel: StripChannel,
+    clock: Clock,
+  ) {
+    this.commandTopic = `cmnd/${channel.login.topic}/POWER1`;
+    this.writeLog = new WriteLog(clock);
+  }
+
+  get isIdentified(): boolean {
+    return this.info !== undefined;
+  }
+
+  translateMessage(topic: string, payload: string): Translation | null {
+    const [, deviceTopic, name = ""] = /^(?:stat|tele)\/([^/]+)\/([^/]+)$/.exec(topic) ?? [];
+    if (deviceTopic !== this.channel.login.topic) return null;
+    if (!payload.startsWith("{")) return this.translatePlainReply(readRelayStates({ [name]: payload }));
+    const message = parseObject(payload) ?? {};
+
+    if (name === "STATE") return this.translateStatus({ StatusSTS: message });
+    if (name === "SENSOR") return this.translateStatus({ StatusSNS: message.ENERGY ? message : undefined });
+    if (name.startsWith("STATUS")) return this.translateStatus(message);
+    // Under `SetOption4 1` a reply's topic is named after its command.
+    if (!/^(RESULT|POWER\d*|WIFICONFIG|COMMAND)$/.test(name)) return null;
+    if ("Uptime" in message) return this.translateStatus({ StatusSTS: message });
+    if ("WifiConfig" in message) this.isHotspotClosePending = false;
+    if (message.Command === "Error") return this.translateError(message.Input);
+    return this.translateJsonReply(readRelayStates(message));
+  }
+
+  sendCommand(command: CommandMessage): void {
+    const { cmdId, outlet, on } = command;
+    if (!this.info || !this.sendRequest(`POWER${outlet === null ? 0 : outlet + 1}`, on ? "ON" : "OFF")) return;
+    this.progress.trackCommand(command, this.info.outletCount);
+    for (const index of listOutletIndexes(outlet, this.info.outletCount)) this.writeLog.recordWrite(cmdId, index, on);
+  }
+
+  forgetCommand(cmdId: string): void {
+    this.progress.forgetCommand(cmdId);
+  }
+
+  poll(): void {
+    if (this.identity.serial === undefined) this.sendRequest("STATUS", STATUS_PAGES.network);
+    if (this.identity.firmware === undefined) this.sendRequest("STATUS", STATUS_PAGES.firmware);
+    this.sendRequest("STATUS", STATUS_PAGES.state);
+    if (this.identity.supportsMetering !== false) this.sendRequest("STATUS", STATUS_PAGES.sensors);
+    if (this.info && this.isHotspotClosePending) this.sendRequest("WifiConfig", WIFI_CONFIG_RETRY);
+  }
+
+  finishSetup(): void {
+    this.isHotspotClosePending = true;
+    this.channel.schedulePoll(0);
+  }
+
+  private sendRequest(name: string, payload: string): boolean {
+    return this.channel.publish(`cmnd/${this.channel.login.topic}/${name}`, payload);
+  }
+
+  /** A status page or telemetry may predate a command that is on its way, so it never confirms one. */
+  private translateStatus(pages: JsonObject): Translation | null {
+    const [network, firmware, state, sensors] = [
+      pages.StatusNET,
+      pages.StatusFWR,
+      pages.StatusSTS,
+      pages.StatusSNS,
+    ].map(readObject);
+    const power = readObject(sensors?.ENERGY)?.Power;
+    let info: StripInfo | undefined;
+    if (!this.info) {
+      if (network) this.identity.serial = readMacSerial(network.Mac);
+      if (firmware) this.identity.firmware = typeof firmware.Version === "string" ? firmware.Version : "";
+      if (state) this.identity.outletCount = Object.keys(state).filter((key) => POWER_KEY.test(key)).length;
+      if (sensors) this.identity.supportsMetering = power !== undefined;
+      info = this.info = readInfo(this.identity, this.channel.login, "strip");
+    }
+    const report = { outlets: readRelayStates(state ?? {}), totalWatts: readTotalWatts(power) };
+    this.progress.recordStates(report.outlets);
+    if (report.outlets.length > 0 || report.totalWatts !== undefined) return { info, report };
+    return info ? { info } : null;
+  }
+
+  private translateJsonReply(states: RelayState[]): Translation | null {
+    this.expectedDuplicates = states;
+    return states.length > 0 ? this.translateReply(states) : null;
+  }
+
+  private translatePlainReply([state]: RelayState[]): Translation | null {
+    if (!state) return null;
+    const isDuplicate = this.expectedDuplicates.some(({ index, on }) => index === state.index && on === state.on);
+    this.expectedDuplicates = this.expectedDuplicates.filter(({ index }) => index !== state.index);
+    return isDuplicate ? null : this.translateReply([state]);
+  }
+
+  /** A button press looks exactly like a reply. Each stated value confirms at most one command. */
+  private translateReply(states: RelayState[]): Translation {
+    if (this.info?.supportsMetering) this.channel.schedulePoll(METER_SETTLING_MS);
+    this.progress.recordStates(states);
+    const report: StripReport = { outlets: states };
+    let translation: Translation = {};
+    for (const { index, on } of states) {
+      const cmdId = this.matchCommand({ index, on });
+      if (cmdId !== undefined && !translation.ack) translation = this.progress.confirmOutlet(cmdId, index, on);
+    }
+    return { ...translation, report: translation.report ? mergeReports(translation.report, report) : report };
+  }
+
+  /** Only firmware 14.3 and later says, in `Input`, which command it refused. */
+  private translateError(input: unknown): Translation | null {
+    const [name = "", value] = typeof input === "string" ? input.toUpperCase().split(" ") : [];
+    const [state] = readRelayStates({ [name]: value });
+    const cmdId = state && this.matchCommand(state);
+    return cmdId === undefined ? null : this.progress.refuseCommand(cmdId);
+  }
+
+  private matchCommand({ index, on }: RelayState): string | undefined {
+    return this.writeLog.matchReply(index, on).find((cmdId) => this.progress.awaitsOutlet(cmdId, index));
+  }
+}
