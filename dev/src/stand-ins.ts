@@ -1,5 +1,5 @@
 import { createSmtpMailer, type Clock, type Mailer, type PlatformIssuers, type PushSender } from "@qabas/server";
-import { createLocalIssuer, type LocalIssuer } from "./accounts/local-issuer.ts";
+import { createLocalTokenIssuer, type LocalTokenIssuer } from "./accounts/local-token-issuer.ts";
 import { startMailCatcher, type MailCatcher } from "./accounts/mail-catcher.ts";
 import { createLocalPush, type LocalPush } from "./push/local-push.ts";
 import { StripRegistry } from "./strips/strip-registry.ts";
@@ -7,7 +7,7 @@ import { StripRegistry } from "./strips/strip-registry.ts";
 /** Everything outside the server, simulated: the mail server, Apple and Google, the push relay and the strips. */
 export interface StandIns {
   mailCatcher: MailCatcher;
-  localIssuer: LocalIssuer;
+  localTokenIssuer: LocalTokenIssuer;
   localPush: LocalPush;
   stripRegistry: StripRegistry;
   /** The stand-ins in the form that `createServer` takes. */
@@ -16,17 +16,17 @@ export interface StandIns {
 }
 
 export async function startStandIns(clock: Clock): Promise<StandIns> {
-  const [mailCatcher, localIssuer] = await Promise.all([startMailCatcher(), createLocalIssuer(clock)]);
+  const [mailCatcher, localTokenIssuer] = await Promise.all([startMailCatcher(), createLocalTokenIssuer(clock)]);
   const localPush = createLocalPush();
   const stripRegistry = new StripRegistry();
   return {
     mailCatcher,
-    localIssuer,
+    localTokenIssuer,
     localPush,
     stripRegistry,
     serverServices: {
       mailer: createSmtpMailer({ smtpUrl: mailCatcher.smtpUrl, from: "Qabas <no-reply@qabas.test>" }),
-      platformIssuers: localIssuer.platformIssuers,
+      platformIssuers: localTokenIssuer.platformIssuers,
       pushSender: localPush.sender,
     },
     async close() {

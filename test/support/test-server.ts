@@ -58,8 +58,8 @@ export class TestServer {
     return this.standIns.mailCatcher;
   }
 
-  get localIssuer() {
-    return this.standIns.localIssuer;
+  get localTokenIssuer() {
+    return this.standIns.localTokenIssuer;
   }
 
   get localPush() {

@@ -7,6 +7,9 @@ import type { LinkListener, MqttLink } from "./mqtt-link.ts";
 /** A simulated strip joins any Wi-Fi network, unless it is given this password. */
 export const WRONG_WIFI_PASSWORD = "wrong-password";
 
+/** The address that a strip reports once it is on Wi-Fi, from the range reserved for documentation. */
+export const STATION_ADDRESS = "192.0.2.10";
+
 export interface WifiCredentials {
   ssid: string;
   password: string;
@@ -48,11 +51,14 @@ export interface FirmwareHost {
 export interface MqttSession extends LinkListener {
   readonly clientOptions: Pick<IClientOptions, "clientId" | "keepalive" | "will">;
   onButtonPress(outletIndex: number): void;
+  /** Sends every relay's state and every reading. */
   sendReport(): void;
+  /** For a firmware whose unprompted report holds less than `sendReport`. */
+  sendPeriodicReport?(): void;
 }
 
 export interface Firmware {
-  readonly hotspotSsid: string;
+  getHotspotSsid(): string;
   createSession(login: GatewayLogin): MqttSession;
   /** The HTTP interface that the strip serves on its hotspot. It expects a parsed JSON body. */
   createSetupRouter(): Router;

@@ -1,3 +1,9 @@
+export const MAINS_VOLTS = 230;
+
+export function toAmperes(watts: number): number {
+  return Number((watts / MAINS_VOLTS).toFixed(3));
+}
+
 export type PowerOnState = "lastState" | "off";
 
 /** One movement of a relay. Setting a relay to the state that it already has is not logged. */

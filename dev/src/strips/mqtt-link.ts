@@ -47,6 +47,7 @@ export class MqttLink {
     client.on("error", () => {});
     client.on("connect", () => {
       (client.stream as Socket).setNoDelay();
+      this.connectionCount += 1;
       listener.onConnect();
     });
     client.on("close", () => {

@@ -73,7 +73,7 @@ function createSetupRouter(host: FirmwareHost): Router {
 export function createQabasFirmware(host: FirmwareHost): Firmware {
   return {
     // An SSID has at most 32 bytes.
-    hotspotSsid: `Qabas-${host.serial.slice(-26)}`,
+    getHotspotSsid: () => `Qabas-${host.serial.slice(-26)}`,
     createSession: (login) => createSession(host, login.topic),
     createSetupRouter: () => createSetupRouter(host),
   };

@@ -13,11 +13,13 @@ import type {
 import { StripHardware, type PowerOnState, type RelayLogEntry } from "./hardware.ts";
 import { MqttLink, type MessageInterceptor } from "./mqtt-link.ts";
 import { createQabasFirmware } from "./qabas-firmware.ts";
+import { createShellyFirmware } from "./shelly/firmware.ts";
+import { createTasmotaFirmware } from "./tasmota/firmware.ts";
 
 const FIRMWARE_FACTORIES: Record<StripProtocol, (host: FirmwareHost) => Firmware> = {
   qabas: createQabasFirmware,
-  tasmota: createQabasFirmware,
-  shelly: createQabasFirmware,
+  tasmota: createTasmotaFirmware,
+  shelly: createShellyFirmware,
 };
 
 const DEFAULT_LOADS = [12.4, 60, 95.5, 150, 9, 40, 18, 220];
@@ -119,8 +121,10 @@ export class SimulatedStrip implements FirmwareHost {
   reboot(): void {
     this.close();
     if (!this.hardware.isPowered || !this.login || !canJoinWifi(this.wifi)) return;
-    const reportTimer = setInterval(() => this.sendReport(), this.options.reportIntervalMs ?? 30_000);
-    this.bootState = { session: this.firmware.createSession(this.login), login: this.login, reportTimer };
+    const session = this.firmware.createSession(this.login);
+    const { reportIntervalMs = 30_000 } = this.options;
+    const reportTimer = setInterval(session.sendPeriodicReport ?? session.sendReport, reportIntervalMs);
+    this.bootState = { session, login: this.login, reportTimer };
     this.openLink();
   }
 

@@ -13,7 +13,7 @@ export function createHotspotRoutes(stripRegistry: StripRegistry): Router {
       const strips = stripRegistry.listStrips().filter(isBroadcasting);
       response.json(
         strips.map((strip) => ({
-          ssid: strip.firmware.hotspotSsid,
+          ssid: strip.firmware.getHotspotSsid(),
           path: `${request.baseUrl}/hotspots/${strip.serial}`,
         })),
       );

@@ -11,7 +11,7 @@ export function createWorkbench(standIns: StandIns): Router {
     // Metro serves the dev app from another origin.
     cors(),
     express.json(),
-    standIns.localIssuer.router,
+    standIns.localTokenIssuer.router,
     standIns.localPush.router,
     createHotspotRoutes(standIns.stripRegistry),
   );
