@@ -1,7 +1,7 @@
 import { DEADLINE_HEADER, ERROR_STATUSES, type ErrorBody } from "@qabas/contract";
 import { create, isAxiosError, type AxiosRequestConfig } from "axios";
 import { getServices } from "../services/services";
-import { ApiError } from "./api-error";
+import { ApiError, hasErrorCode } from "./api-error";
 
 export { ApiError, hasErrorCode } from "./api-error";
 
@@ -32,22 +32,25 @@ function toApiError(error: unknown): ApiError {
   return new ApiError(failure.code, failure);
 }
 
+/** Sends a request under `token`, which need not be the current session's. */
+export async function sendWithToken<Body = void>(token: string | undefined, config: AxiosRequestConfig): Promise<Body> {
+  try {
+    const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
+    return (await client.request<Body>({ ...config, baseURL: `${getServices().apiUrl}/api`, headers })).data;
+  } catch (error) {
+    throw toApiError(error);
+  }
+}
+
 async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
   const token = credentials?.token;
-  const response = await client
-    .request<Body>({
-      ...config,
-      baseURL: `${getServices().apiUrl}/api`,
-      headers: { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) },
-    })
-    .catch((cause: unknown) => {
-      const error = toApiError(cause);
-      if (error.code === "unauthorized" && credentials?.token === token) credentials?.onRejected();
-      throw error;
-    });
+  const body = await sendWithToken<Body>(token, config).catch((error: unknown) => {
+    if (hasErrorCode(error, "unauthorized") && credentials?.token === token) credentials?.onRejected();
+    throw error;
+  });
   // An answer to an ended session must not reach the stores of the next account.
   if (token && credentials?.token !== token) throw new ApiError("unauthorized");
-  return response.data;
+  return body;
 }
 
 /** Paths are relative to `/api`. Every call resolves to the response body or rejects with an `ApiError`. */

@@ -1,0 +1,36 @@
+import { useShallow } from "zustand/react/shallow";
+import type { OutletAddress } from "./outlet-editor-store";
+import { useStripsStore } from "./strips-store";
+
+export interface StripTotals {
+  onOutletCount: number;
+  offlineStripCount: number;
+  /** `null` when no online strip among them has a reading. */
+  watts: number | null;
+}
+
+export function useStripTotals(stripIds: readonly string[]): StripTotals {
+  return useStripsStore(
+    useShallow(({ liveById }) => {
+      const totals: StripTotals = { onOutletCount: 0, offlineStripCount: 0, watts: null };
+      for (const stripId of stripIds) {
+        const strip = liveById.get(stripId);
+        if (!strip?.reported?.online) {
+          totals.offlineStripCount++;
+          continue;
+        }
+        totals.onOutletCount += strip.shownOutlets.filter((outlet) => outlet.state === "on").length;
+        if (strip.reported.watts !== null) totals.watts = (totals.watts ?? 0) + strip.reported.watts;
+      }
+      return totals;
+    }),
+  );
+}
+
+export function useOnOutletCount(outlets: readonly OutletAddress[]): number {
+  return useStripsStore(
+    ({ liveById }) =>
+      outlets.filter(({ stripId, outletIndex }) => liveById.get(stripId)?.shownOutlets[outletIndex]?.state === "on")
+        .length,
+  );
+}
