@@ -45,6 +45,10 @@ export class TestServer {
     private readonly dropDatabase?: () => Promise<void>,
   ) {}
 
+  get isRunning() {
+    return this.runningServer !== null;
+  }
+
   get databaseUrl() {
     return this.settings.databaseUrl;
   }

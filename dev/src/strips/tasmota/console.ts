@@ -64,8 +64,7 @@ export class TasmotaConsole {
     const reply = isSwitch ? this.host.executeCommand({ cmdId: null, outlet, on }) : "ok";
     if (reply === "none") return [];
     if (reply === "refused" || !hardware.hasOutlet(outlet ?? 0)) {
-      // The echo leaves out an index of 1.
-      const input = `POWER${relayNumber === 1 ? "" : relayNumber} ${payload}`.trim();
+      const input = `POWER${relayNumber} ${payload}`.trim();
       return [this.createResult("POWER", { Command: "Error", Input: input })];
     }
     const outletIndexes = [...hardware.relays.keys()].filter((outletIndex) => targetsOutlet(outlet, outletIndex));
