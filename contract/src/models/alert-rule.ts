@@ -30,7 +30,8 @@ function parseTypedWatts(text: string): number | null {
   return TYPED_WATTS.test(normalized) ? Number(normalized.replaceAll(",", "")) : NaN;
 }
 
-const thresholdSchema = z
+/** Watts, as a number or as typed text. */
+export const alertThresholdSchema = z
   .union([z.number(), z.string(), z.null()])
   .transform((value) => (typeof value === "string" ? parseTypedWatts(value) : value))
   .refine((watts) => watts === null || (watts >= 1 && watts <= LIMITS.maximumWatts), {
@@ -39,7 +40,7 @@ const thresholdSchema = z
   });
 
 const alertRuleInputSchema = z
-  .object({ type: alertRuleTypeSchema, enabled: z.boolean(), thresholdW: thresholdSchema.default(null) })
+  .object({ type: alertRuleTypeSchema, enabled: z.boolean(), thresholdW: alertThresholdSchema.default(null) })
   .refine((rule) => rule.type !== "overConsumption" || !rule.enabled || rule.thresholdW !== null, {
     path: ["thresholdW"],
     message: "required",

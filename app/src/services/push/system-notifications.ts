@@ -1,8 +1,8 @@
 import { idSchema, PUSH_CHANNEL_ID, pushTokenSchema } from "@qabas/contract";
 import { applicationId } from "expo-application";
 import * as Notifications from "expo-notifications";
-import { t } from "i18next";
 import { Platform } from "react-native";
+import { t } from "../../text/i18n";
 import type { PushPermission, SystemNotifications } from "../push-service";
 
 /** Android 13 reports the status `denied` before the first prompt, and `granted: true` while notifications are off. */

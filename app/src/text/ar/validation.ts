@@ -1,0 +1,21 @@
+/** Keyed by the issue messages of the contract's schemas. */
+export const validation = {
+  invalid: "هذه القيمة غير صالحة.",
+  required: "هذا الحقل مطلوب.",
+  invalid_characters: "يحتوي النص على رموز غير مدعومة.",
+  invalid_serial: "اكتب الرقم التسلسلي كما على الملصق: أحرف لاتينية وأرقام وشرطات فقط.",
+  too_long_zero: "اترك هذا الحقل فارغًا.",
+  too_long_one: "الحد الأقصى حرف واحد.",
+  too_long_two: "الحد الأقصى حرفان.",
+  too_long_few: "الحد الأقصى {{count}} أحرف.",
+  too_long_many: "الحد الأقصى {{count}} حرفًا.",
+  too_long_other: "الحد الأقصى {{count}} حرف.",
+  too_short_zero: "هذا الحقل مطلوب.",
+  too_short_one: "اكتب حرفًا واحدًا على الأقل.",
+  too_short_two: "اكتب حرفين على الأقل.",
+  too_short_few: "اكتب {{count}} أحرف على الأقل.",
+  too_short_many: "اكتب {{count}} حرفًا على الأقل.",
+  too_short_other: "اكتب {{count}} حرف على الأقل.",
+  invalid_email: "اكتب بريدًا إلكترونيًا صحيحًا.",
+  invalid_threshold: "اكتب رقمًا من 1 إلى {{maximum}}، بخانة عشرية واحدة على الأكثر.",
+} as const;
