@@ -18,4 +18,10 @@ export const validation = {
   too_short_other: "اكتب {{count}} حرف على الأقل.",
   invalid_email: "اكتب بريدًا إلكترونيًا صحيحًا.",
   invalid_threshold: "اكتب رقمًا من 1 إلى {{maximum}}، بخانة عشرية واحدة على الأكثر.",
+  wifi_name_too_long: "اسم الشبكة أطول من المسموح: 32 حرفًا لاتينيًا أو 16 حرفًا عربيًا.",
+  wifi_password_too_long: "كلمة المرور أطول من المسموح: 64 حرفًا لاتينيًا أو 32 حرفًا عربيًا.",
+  invalid_time: "أدخل وقتًا من 00:00 إلى 23:59.",
+  day_required: "اختر يومًا واحدًا على الأقل.",
+  outlet_required: "اختر منفذًا واحدًا على الأقل.",
+  invalid_duration: "اختر مدة من دقيقة واحدة إلى 24 ساعة.",
 } as const;

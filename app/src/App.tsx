@@ -1,0 +1,63 @@
+import "./text/i18n";
+import { IBMPlexSansArabic_400Regular } from "@expo-google-fonts/ibm-plex-sans-arabic/400Regular";
+import { IBMPlexSansArabic_600SemiBold } from "@expo-google-fonts/ibm-plex-sans-arabic/600SemiBold";
+import { DarkTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect, useLayoutEffect, type ReactElement } from "react";
+import { OutletEditSheet } from "./editors/OutletEditSheet";
+import { navigationRef } from "./navigation/routes";
+import { SignedOutStack } from "./navigation/SignedOutStack";
+import { Tabs } from "./navigation/Tabs";
+import { RunResultSheet } from "./screens/runs/RunResultSheet";
+import { setServices, type AppServices } from "./services/services";
+import { startPush } from "./state/push";
+import { restoreSession, useSessionStore } from "./state/session-store";
+import { startSync } from "./state/sync";
+import { AppFrame } from "./ui/AppFrame";
+import { ConnectionBanner } from "./ui/ConnectionBanner";
+import { colors, fonts } from "./ui/theme";
+
+void SplashScreen.preventAutoHideAsync();
+
+const FONT_FILES = { [fonts.regular]: IBMPlexSansArabic_400Regular, [fonts.bold]: IBMPlexSansArabic_600SemiBold };
+
+const navigationTheme: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.page, card: colors.surface, text: colors.text },
+};
+
+export function App({ services }: { services: AppServices }): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const status = useSessionStore((session) => session.status);
+  const isReady = (areFontsLoaded || fontError !== null) && status !== "restoring";
+
+  useLayoutEffect(() => {
+    setServices(services);
+    void restoreSession();
+  }, [services]);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <NavigationContainer ref={navigationRef} direction="rtl" theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <AppFrame>{status === "signedIn" ? <SignedInApp /> : <SignedOutStack />}</AppFrame>
+    </NavigationContainer>
+  );
+}
+
+function SignedInApp(): ReactElement {
+  useEffect(() => startSync(), []);
+  useEffect(() => startPush(), []);
+  return (
+    <>
+      <ConnectionBanner />
+      <Tabs />
+      <OutletEditSheet />
+      <RunResultSheet />
+    </>
+  );
+}

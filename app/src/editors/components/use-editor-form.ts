@@ -1,0 +1,76 @@
+import { createFormHook, revalidateLogic } from "@tanstack/react-form";
+import type * as z from "zod";
+import { describeError } from "../../text/error-text";
+import { describeIssue } from "../../text/issue-text";
+import { ChoiceField, MultiChoiceField, SegmentedField } from "./ChoiceFields";
+import { DiscardGuard } from "./DiscardGuard";
+import { fieldContext, formContext } from "./form-context";
+import { DeleteButton, SaveButton } from "./FormButtons";
+import { SwitchField } from "./SwitchRow";
+import { NameField, PasswordField, TextField } from "./TextFields";
+
+const { useAppForm } = createFormHook({
+  fieldContext,
+  formContext,
+  fieldComponents: { TextField, NameField, PasswordField, SwitchField, ChoiceField, MultiChoiceField, SegmentedField },
+  formComponents: { SaveButton, DeleteButton, DiscardGuard },
+});
+
+interface SaveFailure<Values> {
+  message: string;
+  /** Shows `message` beside this field, and blocks the save until the field changes. */
+  field?: keyof Values & string;
+}
+
+interface EditorFormOptions<Values, Output> {
+  schema: z.ZodType<Output>;
+  defaultValues: Values;
+  /** Receives the values as `schema` parsed them. If it throws, the form shows why and keeps what was typed. */
+  onSave: (input: Output) => unknown;
+  /** Overrides the standard message for an error that `onSave` threw. */
+  describeFailure?: (error: unknown) => SaveFailure<Values> | undefined;
+}
+
+interface FormErrors {
+  form?: string;
+  fields: Record<string, string>;
+}
+
+/** The first issue of each top-level field, in Arabic. */
+function validateValues(schema: z.ZodType, values: unknown): FormErrors | undefined {
+  const { error } = schema.safeParse(values);
+  if (!error) return undefined;
+  const fields: FormErrors["fields"] = {};
+  for (const issue of error.issues) fields[String(issue.path[0])] ??= describeIssue(issue);
+  return { fields };
+}
+
+/** A form that validates on submit, and on every change after that. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the library's form type can only be inferred
+export function useEditorForm<Values, Output>({
+  schema,
+  defaultValues,
+  onSave,
+  describeFailure,
+}: EditorFormOptions<Values, Output>) {
+  async function saveValues(values: Values): Promise<FormErrors | undefined> {
+    try {
+      await onSave(schema.parse(values));
+      return undefined;
+    } catch (error) {
+      const { message, field } = describeFailure?.(error) ?? { message: describeError(error) };
+      return field ? { fields: { [field]: message } } : { form: message, fields: {} };
+    }
+  }
+
+  return useAppForm({
+    defaultValues,
+    // A save that failed for lack of network can be repeated unchanged.
+    canSubmitWhenInvalid: true,
+    validationLogic: revalidateLogic(),
+    validators: {
+      onDynamic: ({ value }) => validateValues(schema, value),
+      onSubmitAsync: async ({ value }) => (schema.safeParse(value).success ? saveValues(value) : undefined),
+    },
+  });
+}

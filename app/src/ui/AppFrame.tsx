@@ -1,0 +1,52 @@
+import { createConfig } from "@gluestack-style/react";
+import { GluestackUIProvider } from "@gluestack-ui/themed";
+import { PortalProvider } from "@gorhom/portal";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
+import { useConfirmStore } from "./confirm";
+import { ConfirmHost } from "./ConfirmHost";
+import { useIsSheetOpen } from "./Sheet";
+import { colors } from "./theme";
+import { ToastHost } from "./ToastHost";
+
+// gluestack supplies behaviour only; every style comes from theme.ts.
+const gluestackConfig = createConfig({ aliases: {}, tokens: {} });
+
+// react-native-web resolves `start` and `end` from the nearest `dir`. Phones take their direction from the app config.
+const webDirection = { dir: "rtl" };
+
+/**
+ * Keeps `children` clear of the status bar and the keyboard, and stacks sheets, toasts and the dialog above them.
+ * Screen readers skip whatever a sheet or the dialog covers.
+ */
+export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+  const isSheetOpen = useIsSheetOpen();
+  const isDialogOpen = useConfirmStore((state) => state.confirmation !== null);
+  return (
+    <GestureHandlerRootView>
+      <View {...webDirection} style={styles.page}>
+        <StatusBar style="light" />
+        <SafeAreaProvider>
+          <GluestackUIProvider config={gluestackConfig} colorMode="dark">
+            <View aria-hidden={isDialogOpen} style={styles.fill}>
+              <PortalProvider>
+                <KeyboardAvoidingView aria-hidden={isSheetOpen} behavior="padding" style={styles.fill}>
+                  <SafeAreaView edges={["top", "left", "right"]} style={styles.fill}>
+                    {children}
+                  </SafeAreaView>
+                </KeyboardAvoidingView>
+              </PortalProvider>
+            </View>
+            <ToastHost />
+            <ConfirmHost />
+          </GluestackUIProvider>
+        </SafeAreaProvider>
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1, backgroundColor: colors.page }, fill: { flex: 1 } });

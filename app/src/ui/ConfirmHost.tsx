@@ -1,0 +1,58 @@
+import { AlertDialog, AlertDialogContent } from "@gluestack-ui/themed";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { Button } from "./Button";
+import { ButtonRow } from "./ButtonRow";
+import { answerConfirmation, useConfirmStore } from "./confirm";
+import { Text } from "./Text";
+import { colors, radii, spacing } from "./theme";
+
+function cancelConfirmation(): void {
+  answerConfirmation(false);
+}
+
+export function ConfirmHost(): ReactElement | null {
+  const { t } = useTranslation();
+  const confirmation = useConfirmStore((state) => state.confirmation);
+  if (!confirmation) return null;
+  const { title, message, confirmLabel, cancelLabel = t("common.cancel"), tone = "danger" } = confirmation;
+  return (
+    <AlertDialog isOpen onClose={cancelConfirmation} style={styles.backdrop}>
+      <AlertDialogContent role="alertdialog" aria-label={title} style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.texts}>
+          <Text variant="heading" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          {message ? <Text>{message}</Text> : null}
+        </ScrollView>
+        <ButtonRow>
+          <Button label={cancelLabel} tone="off" onPress={cancelConfirmation} />
+          <Button label={confirmLabel} tone={tone} onPress={() => answerConfirmation(true)} />
+        </ButtonRow>
+      </AlertDialogContent>
+    </AlertDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    padding: spacing.lg,
+    backgroundColor: colors.backdrop,
+  },
+  dialog: {
+    width: "100%",
+    maxWidth: 420,
+    maxHeight: "85%",
+    gap: spacing.xl,
+    padding: 20,
+    borderRadius: radii.lg,
+    backgroundColor: colors.surface,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
+  texts: { gap: spacing.sm },
+});

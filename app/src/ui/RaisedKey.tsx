@@ -1,0 +1,68 @@
+import "./absolute-fill-polyfill";
+import AwesomeButton from "@rcaferati/react-native-awesome-button";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { radii, sizes, tones, type Tone } from "./theme";
+
+export interface RaisedKeyProps {
+  /** The name that a screen reader speaks. */
+  label: string;
+  tone: Tone;
+  /** Includes the edge under the face. */
+  height: number;
+  /** Without it, the key fills its parent's width. */
+  width?: number | "auto";
+  role?: "button" | "switch" | "checkbox" | "radio";
+  isChecked?: boolean | "mixed";
+  isDisabled?: boolean;
+  isBusy?: boolean;
+  onPress: () => void;
+  contentStyle?: StyleProp<ViewStyle>;
+  testID?: string;
+  children: ReactNode;
+}
+
+// Colour is state, so it changes in the same frame as the text on it.
+const KEY_MOTION = { animationDuration: 0, pressInAnimationDuration: 50 };
+
+export function RaisedKey({ role = "button", width, isDisabled, ...props }: RaisedKeyProps): ReactElement {
+  const { face, pressed, edge } = tones[props.tone];
+  const isAutoWidth = width === "auto";
+  const content = (
+    <View style={[styles.content, !isAutoWidth && styles.wholeFace, props.contentStyle]}>{props.children}</View>
+  );
+  return (
+    <AwesomeButton
+      accessibilityLabel={props.label}
+      dangerouslySetPressableProps={{
+        role,
+        "aria-checked": props.isChecked,
+        "aria-busy": props.isBusy,
+        testID: props.testID,
+      }}
+      disabled={isDisabled}
+      onPress={() => props.onPress()}
+      height={props.height}
+      width={width}
+      stretch={width === undefined}
+      animateSize={false}
+      buttonStyle={KEY_MOTION}
+      raiseLevel={sizes.keyEdge}
+      borderRadius={radii.md}
+      paddingHorizontal={0}
+      backgroundColor={face}
+      backgroundActive={pressed}
+      backgroundDarker={edge}
+      backgroundShadow="transparent"
+      // The library shrinks `children` to their own width; only `extra` can span the face.
+      extra={isAutoWidth ? null : content}
+    >
+      {isAutoWidth ? content : <View />}
+    </AwesomeButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: "center", justifyContent: "center" },
+  wholeFace: { position: "absolute", inset: 0, zIndex: 1 },
+});

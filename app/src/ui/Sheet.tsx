@@ -1,0 +1,158 @@
+import BottomSheet, {
+  BottomSheetFlatList,
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  type BottomSheetFooterProps,
+} from "@gorhom/bottom-sheet";
+import { Portal } from "@gorhom/portal";
+import X from "lucide-react-native/icons/x";
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, View, type FlatListProps } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { create } from "zustand";
+import { confirmDiscard } from "./confirm";
+import { HeaderTitle } from "./HeaderTitle";
+import { IconButton } from "./IconButton";
+import { columnStyles } from "./metrics";
+import { SheetContext } from "./sheet-context";
+import { colors, radii, spacing } from "./theme";
+import { useBackAction } from "./use-back-action";
+
+const SLIDE_ANIMATION = { duration: 220 };
+
+interface SheetProps<Item> {
+  title: string;
+  subtitle?: string;
+  /** The user closed the sheet: stop rendering it. */
+  onClose: () => void;
+  /** Virtualised rows under `children`. */
+  list?: Pick<FlatListProps<Item>, "data" | "renderItem" | "keyExtractor">;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+const FooterContext = createContext<ReactNode>(null);
+
+const useSheetCount = create<number>(() => 0);
+
+export function useIsSheetOpen(): boolean {
+  return useSheetCount((count) => count > 0);
+}
+
+/** A bottom sheet over the whole app, open for as long as it is rendered. It fits its content, which scrolls. */
+export function Sheet<Item>(props: SheetProps<Item>): ReactElement {
+  useEffect(() => {
+    useSheetCount.setState((count) => count + 1);
+    return () => useSheetCount.setState((count) => count - 1);
+  }, []);
+  return (
+    <Portal>
+      <SheetOverlay {...props} />
+    </Portal>
+  );
+}
+
+function SheetOverlay<Item>({ title, subtitle, onClose, list, footer, children }: SheetProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const controls = useMemo(() => ({ setHasUnsavedChanges }), []);
+  const requestClose = useCallback(async () => {
+    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+  }, [hasUnsavedChanges, onClose]);
+  useBackAction(requestClose);
+
+  const paddingBottom = insets.bottom + spacing.lg;
+  const contentStyle = {
+    ...columnStyles.readable,
+    gap: spacing.md,
+    paddingBottom: footer ? footerHeight : paddingBottom,
+  };
+  const content = (
+    <View style={styles.content}>
+      <View style={styles.header}>
+        <HeaderTitle title={title} subtitle={subtitle} />
+        <IconButton label={t("common.close")} icon={X} color={colors.quiet} onPress={requestClose} />
+      </View>
+      {children}
+    </View>
+  );
+  const footerContent = footer && (
+    <View
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      style={[columnStyles.readable, styles.footer, { paddingBottom }]}
+    >
+      {footer}
+    </View>
+  );
+
+  return (
+    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={requestClose} style={styles.overlay}>
+      <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={styles.backdrop} testID="sheet-backdrop" />
+      <FooterContext value={footerContent}>
+        <BottomSheet
+          // The library's defaults expose the sheet, its handle and its background as sliders with English names.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          handleComponent={SheetHandle}
+          backgroundComponent={null}
+          footerComponent={SheetFooter}
+          style={styles.sheet}
+          topInset={insets.top + spacing.xl}
+          animationConfigs={SLIDE_ANIMATION}
+          enablePanDownToClose={!hasUnsavedChanges}
+          keyboardBlurBehavior="restore"
+          onClose={onClose}
+        >
+          <SheetContext value={controls}>
+            {list ? (
+              <BottomSheetFlatList {...list} ListHeaderComponent={content} contentContainerStyle={contentStyle} />
+            ) : (
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+                {content}
+              </BottomSheetScrollView>
+            )}
+          </SheetContext>
+        </BottomSheet>
+      </FooterContext>
+    </View>
+  );
+}
+
+function SheetFooter(props: BottomSheetFooterProps): ReactElement {
+  return <BottomSheetFooter {...props}>{use(FooterContext)}</BottomSheetFooter>;
+}
+
+function SheetHandle(): ReactElement {
+  return <View style={styles.handle} />;
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: "absolute", inset: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  sheet: { borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg, backgroundColor: colors.page },
+  handle: {
+    alignSelf: "center",
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  content: { gap: spacing.md },
+  header: { flexDirection: "row", alignItems: "center", marginEnd: -spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.md, backgroundColor: colors.page },
+});
