@@ -7,6 +7,8 @@ export const TIMINGS = {
   /** A request whose `Command-Deadline` is closer than this is refused as `expired`. */
   commandMinimumLifetimeMs: SECOND_MS,
   commandResendIntervalMs: SECOND_MS,
+  /** No write starts this close to the deadline, since it would reach the strip too late to be confirmed. */
+  commandSendMarginMs: 200,
   /** A connection that received nothing for this long before a command's deadline is reset. */
   connectionSilenceMs: 5 * SECOND_MS,
   offlineAfterMs: 120 * SECOND_MS,

@@ -2,6 +2,7 @@ import type { Router } from "express";
 import type { Logger } from "pino";
 import type { Sequelize } from "sequelize";
 import type { Clock } from "./clock.ts";
+import type { ProcessHints } from "./cluster/process-hints.ts";
 import type { EventBus } from "./events.ts";
 import type { JobScheduler } from "./jobs.ts";
 import type { LiveChannel } from "./live/live-channel.ts";
@@ -18,6 +19,7 @@ export interface ServerContext {
   events: EventBus;
   jobs: JobScheduler;
   live: LiveChannel;
+  hints: ProcessHints;
 }
 
 /** A feature adds its routes to these, with paths relative to `/api`. */

@@ -53,3 +53,10 @@ export const stripClaimSchema = stripInputSchema.extend({
   locationId: idSchema.nullable().default(null),
 });
 export type StripClaim = z.infer<typeof stripClaimSchema>;
+
+export interface TimeZoneOption {
+  /** The IANA name. */
+  name: string;
+  arabicName: string;
+  utcOffsetMinutes: number;
+}

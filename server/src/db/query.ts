@@ -1,4 +1,5 @@
-import { QueryTypes, type Sequelize, type Transaction } from "sequelize";
+import type { Client } from "pg";
+import { DatabaseError, QueryTypes, type Sequelize, type Transaction } from "sequelize";
 
 /** Runs hand-written SQL with `$1`-style parameters and returns its rows. */
 export function queryRows<Row extends object>(
@@ -8,4 +9,24 @@ export function queryRows<Row extends object>(
   transaction?: Transaction,
 ): Promise<Row[]> {
   return database.query<Row>(sql, { bind: parameters, type: QueryTypes.SELECT, transaction });
+}
+
+/**
+ * Like `queryRows`, for the command path, where planning a statement takes longer than running it.
+ * `Sequelize.query` cannot name a statement, so this one runs on a connection from Sequelize's pool.
+ */
+export async function queryPrepared<Row extends object>(
+  database: Sequelize,
+  name: string,
+  sql: string,
+  parameters: unknown[],
+): Promise<Row[]> {
+  const connection = (await database.connectionManager.getConnection({ type: "write" })) as Client;
+  try {
+    return (await connection.query<Row>({ name, text: sql, values: parameters })).rows;
+  } catch (error) {
+    throw new DatabaseError(Object.assign(error as Error, { sql }));
+  } finally {
+    database.connectionManager.releaseConnection(connection);
+  }
 }

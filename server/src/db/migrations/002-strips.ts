@@ -62,7 +62,8 @@ export const stripsSql = `
     encrypted boolean NOT NULL,
     expires_at timestamptz NOT NULL,
     info json,
-    state json,
+    report json NOT NULL,
+    last_seen_at timestamptz,
     strip_id uuid REFERENCES strips ON DELETE CASCADE
   );
   CREATE INDEX ON pairings (user_id);

@@ -40,6 +40,7 @@ export const commandsSql = `
     entries json NOT NULL,
     PRIMARY KEY (user_id, id)
   );
+  CREATE INDEX ON runs (created_at);
   CREATE INDEX ON runs (user_id, created_at) WHERE kind IN ('mode', 'stripAllOff', 'locationAllOff');
 
   CREATE TABLE modes (
@@ -59,4 +60,11 @@ export const commandsSql = `
     PRIMARY KEY (mode_id, position)
   );
   CREATE INDEX ON mode_entries (strip_id);
+
+  -- socket.io's PostgreSQL adapter passes messages too large for NOTIFY through this table.
+  CREATE UNLOGGED TABLE socket_io_attachments (
+    id bigserial PRIMARY KEY,
+    created_at timestamptz DEFAULT now(),
+    payload bytea
+  );
 `;

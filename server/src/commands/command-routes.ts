@@ -1,0 +1,32 @@
+import { commandMessageSchema, toAction } from "@qabas/contract";
+import type { Router } from "express";
+import type { ServerContext } from "../context.ts";
+import { requireFound } from "../http/api-error.ts";
+import { getCaller } from "../http/caller.ts";
+import { parseInput } from "../http/request-input.ts";
+import { parseLifetime } from "./command-deadline.ts";
+import { findCommand } from "./command-queries.ts";
+import type { CommandService } from "./command-service.ts";
+import { toCommand } from "./stored-command.ts";
+
+export function addCommandRoutes({ database, clock }: ServerContext, router: Router, commands: CommandService): void {
+  router.post("/commands", async (request, response) => {
+    const message = parseInput(commandMessageSchema, request.body);
+    const command = await commands.submitCommand({
+      userId: getCaller(response).userId,
+      id: message.cmdId,
+      serial: message.serial,
+      outletIndex: message.outlet,
+      action: toAction(message.on),
+      source: "manual",
+      isConfirmed: request.query.confirm === "true",
+      ...parseLifetime(request, clock.now()),
+    });
+    response.status(202).json(toCommand(command));
+  });
+
+  router.get("/commands/:cmdId", async (request, response) => {
+    const command = await findCommand(database, getCaller(response).userId, request.params.cmdId);
+    response.json(toCommand(requireFound(command, "command")));
+  });
+}

@@ -1,0 +1,74 @@
+import { LIMITS, TIMINGS } from "@qabas/contract";
+import type { ServerContext } from "../context.ts";
+import { createBatcher } from "../db/batcher.ts";
+import { ApiError } from "../http/api-error.ts";
+import { expireOverdueCommands, findCommand } from "./command-queries.ts";
+import { hasExpired } from "./command-deadline.ts";
+import { insertCommands, type CommandRequest, type InsertResult, type Refusal } from "./insert-commands.ts";
+import { toCommandMessage, type StoredCommand } from "./stored-command.ts";
+
+const REFUSAL_MESSAGES: Record<Refusal | "expired", string> = {
+  not_found: "strip not found",
+  invalid: "outlet: the strip has no outlet with this index",
+  strip_offline: "the strip is offline",
+  outlet_protected: "a protected outlet is turned off only by its own command, with confirm=true",
+  too_many_pending: `the strip already has ${LIMITS.pendingCommandsPerStrip} pending commands`,
+  id_taken: "the id was already used with a different body",
+  expired: `Command-Deadline is less than ${TIMINGS.commandMinimumLifetimeMs} ms away`,
+};
+
+export function createRefusalError(refusal: Refusal | "expired"): ApiError {
+  return new ApiError(refusal, REFUSAL_MESSAGES[refusal], refusal === "invalid" ? { field: "outlet" } : {});
+}
+
+/** The only way to switch an outlet. Taps, modes, schedules and timers all come through here. */
+export class CommandService {
+  private readonly insertCommand: (request: CommandRequest) => Promise<InsertResult>;
+
+  constructor(
+    private readonly context: ServerContext,
+    private readonly deliverCommand: (command: StoredCommand) => void,
+  ) {
+    this.insertCommand = createBatcher((requests) => insertCommands(context.database, requests));
+  }
+
+  /** Stores the command and then sends it. A repeated request returns the stored command and sends nothing. */
+  async submitCommand(request: CommandRequest): Promise<StoredCommand> {
+    if (hasExpired(request)) return this.findRepeatOrRefuse(request, "expired");
+    const result = await this.insertCommand(request);
+    if (result.refusal) return this.findRepeatOrRefuse(request, result.refusal);
+
+    const command: StoredCommand = {
+      id: request.id,
+      sequence: result.sequence,
+      stripId: result.stripId,
+      outletIndex: request.outletIndex,
+      action: request.action,
+      source: request.source,
+      status: "pending",
+      createdAt: request.createdAt,
+      deadline: request.deadline,
+      ackedAt: null,
+    };
+    this.deliverCommand(command);
+    this.context.live.sendCommand(toCommandMessage(command, request.serial), command);
+    return command;
+  }
+
+  /** Ends overdue commands that no connection is ending: their strip is disconnected, or their process died. */
+  async expireCommands(): Promise<void> {
+    const { database, clock, live } = this.context;
+    for (const { id, stripId } of await expireOverdueCommands(database, clock.now())) live.sendTimeout(id, stripId);
+  }
+
+  private async findRepeatOrRefuse(request: CommandRequest, refusal: Refusal | "expired"): Promise<StoredCommand> {
+    const stored = await findCommand(this.context.database, request.userId, request.id);
+    if (!stored) throw createRefusalError(refusal);
+    const isRepeat =
+      stored.serial === request.serial &&
+      stored.outletIndex === request.outletIndex &&
+      stored.action === request.action;
+    if (!isRepeat) throw createRefusalError("id_taken");
+    return stored;
+  }
+}

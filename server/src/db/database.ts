@@ -1,0 +1,45 @@
+import { Socket } from "node:net";
+import { ConnectionError, DatabaseError, Sequelize } from "sequelize";
+
+export const CONNECT_TIMEOUT_MS = 3000;
+
+export interface DatabasePool {
+  database: Sequelize;
+  /** Fails every statement in flight. Without it, a database that stops answering would hang them for minutes. */
+  abortConnections(): void;
+}
+
+export function createDatabasePool(databaseUrl: string): DatabasePool {
+  const sockets = new Set<Socket>();
+
+  function createSocket(): Socket {
+    const socket = new Socket();
+    sockets.add(socket);
+    return socket.once("close", () => sockets.delete(socket));
+  }
+
+  const database = new Sequelize(databaseUrl, {
+    logging: false,
+    define: { underscored: true, timestamps: false },
+    pool: { max: 10, acquire: 10_000 },
+    // A cascading delete locks rows in no fixed order, so it can deadlock with a batched write.
+    retry: { max: 3, match: [/deadlock detected/] },
+    dialectOptions: {
+      stream: createSocket,
+      keepAlive: true,
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      // Frees the row locks of a process that died without closing its connections.
+      idle_in_transaction_session_timeout: 30_000,
+    },
+  });
+  return { database, abortConnections: () => sockets.forEach((socket) => socket.destroy()) };
+}
+
+/** Whether `error` means that PostgreSQL could not be reached, rather than that it rejected a statement. */
+export function isDatabaseOutage(error: unknown): boolean {
+  if (error instanceof ConnectionError) return true;
+  if (!(error instanceof DatabaseError)) return false;
+  // Only errors sent by PostgreSQL have a severity. Classes 08, 53 and 57: connection, resources, shutdown.
+  const { severity, code } = error.parent as { severity?: string; code?: string };
+  return severity === undefined || /^(08|53|57)/.test(code ?? "");
+}

@@ -1,0 +1,145 @@
+import { randomUUID } from "node:crypto";
+import {
+  summarizeRun,
+  type CommandSource,
+  type ErrorCode,
+  type ModeEntry,
+  type Run,
+  type RunEntry,
+  type RunEntryResult,
+  type RunKind,
+} from "@qabas/contract";
+import { createLifetime, type Lifetime } from "../commands/command-deadline.ts";
+import { createRefusalError, type CommandService } from "../commands/command-service.ts";
+import type { ServerContext } from "../context.ts";
+import { createBatcher } from "../db/batcher.ts";
+import { ApiError, requireFound } from "../http/api-error.ts";
+import { planRun, type PlannedCommand, type RunTarget } from "./plan-run.ts";
+import {
+  insertRuns,
+  readRecentRuns,
+  readRuns,
+  readRunTargets,
+  updateRunEntries,
+  type RunKey,
+  type RunRow,
+} from "./run-queries.ts";
+
+/** What makes a request with a known id a repeat, rather than a different request. */
+export interface RunIdentity extends RunKey, Pick<Run, "kind" | "subjectId"> {
+  retriedRunId?: string;
+}
+
+export interface RunContent {
+  name: string;
+  entries: ModeEntry[];
+  /** Entries of a retried run that are not sent again. */
+  settledEntries?: RunEntry[];
+}
+
+const SOURCES_BY_KIND: Record<RunKind, CommandSource> = {
+  mode: "mode",
+  stripAllOff: "manual",
+  locationAllOff: "manual",
+  schedule: "schedule",
+  timer: "timer",
+};
+
+const RESULTS_BY_REFUSAL: Partial<Record<ErrorCode, RunEntryResult>> = {
+  strip_offline: "offline",
+  outlet_protected: "protected",
+};
+
+function toRun({ id, kind, subjectId, name, createdAt, deadline, entries }: RunRow): Run {
+  const times = { createdAt: createdAt.toISOString(), deadline: deadline.toISOString() };
+  return { id, kind, subjectId, name, ...times, ...summarizeRun(entries), entries };
+}
+
+/** Switches many outlets at once, and keeps a result for each. */
+export class RunService {
+  private readonly readTargets: (entries: ModeEntry[]) => Promise<Map<string, RunTarget>>;
+  private readonly insertRun: (row: RunRow) => Promise<boolean>;
+  private readonly readRun: (key: RunKey) => Promise<RunRow | undefined>;
+
+  constructor(
+    private readonly context: ServerContext,
+    private readonly commands: CommandService,
+  ) {
+    const { database, clock } = context;
+    this.readTargets = createBatcher(async (entryLists) => {
+      const stripIds = entryLists.flat().map((entry) => entry.stripId);
+      const targets = await readRunTargets(database, stripIds);
+      return entryLists.map(() => targets);
+    });
+    this.insertRun = createBatcher((rows) => insertRuns(database, rows));
+    this.readRun = createBatcher((keys) => readRuns(database, keys, clock.now()));
+  }
+
+  /** Stores the run and sends its commands together. Runs started together keep their order. Idempotent by id. */
+  async startRun(request: RunIdentity & RunContent, lifetime = createLifetime(this.context.clock.now())): Promise<Run> {
+    const { userId, id, kind } = request;
+    const isAllOff = kind === "stripAllOff" || kind === "locationAllOff";
+    const targets = await this.readTargets(request.entries);
+    const plan = planRun(request.entries, targets, { isAllOff, createCommandId: randomUUID });
+    const row: RunRow = {
+      userId,
+      id,
+      kind,
+      subjectId: request.subjectId,
+      retriedRunId: request.retriedRunId ?? null,
+      name: request.name,
+      createdAt: new Date(lifetime.createdAt),
+      deadline: new Date(lifetime.deadline),
+      entries: [...plan.entries, ...(request.settledEntries ?? [])],
+    };
+    if (!(await this.insertRun(row))) return requireFound(await this.findRepeatedRun(request), "account");
+
+    const refusals = await this.submitCommands(row, plan.commands, lifetime);
+    if (refusals.size > 0) {
+      row.entries = row.entries.map((entry) => {
+        const result = refusals.get(entry.cmdId);
+        return result ? { ...entry, result, cmdId: null } : entry;
+      });
+      await updateRunEntries(this.context.database, row, row.entries);
+    }
+    if (isAllOff || kind === "mode") this.context.live.notifyChange(userId, { resource: "runs", id });
+    return toRun(row);
+  }
+
+  async findRun(userId: string, id: string): Promise<Run | null> {
+    const row = await this.readRun({ userId, id });
+    return row ? toRun(row) : null;
+  }
+
+  /** The stored run with this id, if any. Throws `id_taken` if it was started by a different request. */
+  async findRepeatedRun({ userId, id, kind, subjectId, retriedRunId }: RunIdentity): Promise<Run | null> {
+    const row = await this.readRun({ userId, id });
+    if (!row) return null;
+    const isRepeat = row.kind === kind && row.subjectId === subjectId && row.retriedRunId === (retriedRunId ?? null);
+    if (!isRepeat) throw createRefusalError("id_taken");
+    return toRun(row);
+  }
+
+  async listRecentRuns(userId: string): Promise<Run[]> {
+    return (await readRecentRuns(this.context.database, userId, this.context.clock.now())).map(toRun);
+  }
+
+  /** Returns the results, by command id, of commands refused because their strip changed after the plan was made. */
+  private async submitCommands(
+    { userId, kind, name }: RunRow,
+    commands: PlannedCommand[],
+    lifetime: Lifetime,
+  ): Promise<Map<string | null, RunEntryResult>> {
+    const refusals = new Map<string | null, RunEntryResult>();
+    const origin = { userId, source: SOURCES_BY_KIND[kind], sourceName: name, ...lifetime };
+    await Promise.all(
+      commands.map((command) =>
+        this.commands.submitCommand({ ...origin, ...command }).catch((error: unknown) => {
+          if (!(error instanceof ApiError)) throw error;
+          refusals.set(command.id, RESULTS_BY_REFUSAL[error.code] ?? "failed");
+        }),
+      ),
+    );
+    return refusals;
+  }
+}
