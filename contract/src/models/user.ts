@@ -38,7 +38,7 @@ export const currentPasswordSchema = z.string().min(1, { message: "required", ab
 
 const newPasswordSchema = currentPasswordSchema
   .refine((password) => [...password].length >= ACCOUNT_LIMITS.passwordMinimumLength, {
-    message: "password_too_short",
+    message: "too_short",
     params: { count: ACCOUNT_LIMITS.passwordMinimumLength },
   })
   .refine((password) => [...password].length <= ACCOUNT_LIMITS.passwordMaximumLength, {
@@ -52,7 +52,7 @@ const resetCodeSchema = z
   .min(1, { message: "required", abort: true })
   .refine((code) => /^\d+$/.test(code) && code.length === ACCOUNT_LIMITS.resetCodeLength, {
     message: "invalid_code",
-    params: { count: ACCOUNT_LIMITS.resetCodeLength },
+    params: { length: ACCOUNT_LIMITS.resetCodeLength },
   });
 
 export const registerInputSchema = z.object({

@@ -55,6 +55,7 @@ export function addAccountRoutes(context: AccountContext, router: Router): void 
       // A concurrent change or reset has ended this session, and must not be overwritten.
       authorize: async (transaction) => void (await findAccount(caller, transaction)),
     });
+    live.notifyChange(user.id, { resource: "account" });
     response.json(serializeUser(updatedUser, session.pushToken));
   });
 

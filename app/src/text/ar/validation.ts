@@ -17,6 +17,7 @@ export const validation = {
   too_short_many: "اكتب {{count}} حرفًا على الأقل.",
   too_short_other: "اكتب {{count}} حرف على الأقل.",
   invalid_email: "اكتب بريدًا إلكترونيًا صحيحًا.",
+  invalid_code: "اكتب الرمز كما في الرسالة: {{length}} أرقام.",
   invalid_threshold: "اكتب رقمًا من 1 إلى {{maximum}}، بخانة عشرية واحدة على الأكثر.",
   wifi_name_too_long: "اسم الشبكة أطول من المسموح: 32 حرفًا لاتينيًا أو 16 حرفًا عربيًا.",
   wifi_password_too_long: "كلمة المرور أطول من المسموح: 64 حرفًا لاتينيًا أو 32 حرفًا عربيًا.",

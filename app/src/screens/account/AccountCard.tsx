@@ -1,0 +1,44 @@
+import type { User } from "@qabas/contract";
+import Pencil from "lucide-react-native/icons/pencil";
+import UserRound from "lucide-react-native/icons/user-round";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { isolateLeftToRight, isolateName } from "../../text/bidi";
+import { Card } from "../../ui/Card";
+import { IconKey } from "../../ui/IconKey";
+import { Text } from "../../ui/Text";
+import { colors, radii, sizes, spacing } from "../../ui/theme";
+
+export function AccountCard({ user, onEdit }: { user: User; onEdit: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.avatar}>
+        <UserRound color={colors.accent} size={sizes.icon} />
+      </View>
+      <View style={styles.texts}>
+        <Text variant="heading" numberOfLines={2}>
+          {isolateName(user.displayName)}
+        </Text>
+        <Text variant="caption" color={colors.quiet}>
+          {isolateLeftToRight(user.email)}
+        </Text>
+      </View>
+      <IconKey label={t("account.displayName.title")} icon={Pencil} onPress={onEdit} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingHorizontal: spacing.md },
+  avatar: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.pill,
+    backgroundColor: colors.well,
+  },
+  texts: { flex: 1 },
+});
