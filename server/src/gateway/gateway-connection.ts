@@ -118,7 +118,10 @@ export class GatewayConnection implements StripConnection, StripChannel {
   private deliverTranslation({ info, ack, report }: Translation): void {
     const { deferredReport } = this;
     this.deferredReport = null;
-    if (info) this.callListener((listener) => listener.onInfo(info));
+    if (info) {
+      this.nextPollAt = this.context.clock.now() + POLL_INTERVAL_MS;
+      this.callListener((listener) => listener.onInfo(info));
+    }
     if (deferredReport) this.callListener((listener) => listener.onReport(deferredReport));
     if (ack) this.callListener((listener) => listener.onAck(ack));
     if (report) this.callListener((listener) => listener.onReport(report));

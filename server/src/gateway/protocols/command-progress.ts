@@ -1,6 +1,6 @@
 import type { CommandMessage } from "@qabas/contract";
 import type { StripReport } from "../types.ts";
-import type { Translation } from "./translator.ts";
+import type { StripChannel, Translation } from "./translator.ts";
 
 interface PendingCommand {
   outletIndexes: number[];
@@ -13,6 +13,8 @@ export class CommandProgress {
   /** The value that the strip last stated, by outlet index. */
   private readonly outletStates: boolean[] = [];
 
+  constructor(private readonly channel: StripChannel) {}
+
   /** Starts tracking `command`, unless it is a resend, and returns the outlets that have not confirmed it. */
   trackCommand({ cmdId, outlet }: CommandMessage, outletCount: number): ReadonlySet<number> {
     let pending = this.pendingCommands.get(cmdId);
@@ -24,8 +26,9 @@ export class CommandProgress {
     return pending.unconfirmedIndexes;
   }
 
+  /** A command that ends unanswered may still have moved a relay, so the strip is asked for its state. */
   forgetCommand(cmdId: string): void {
-    this.pendingCommands.delete(cmdId);
+    if (this.pendingCommands.delete(cmdId)) this.channel.schedulePoll(0);
   }
 
   awaitsOutlet(cmdId: string, index: number): boolean {

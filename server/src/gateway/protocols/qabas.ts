@@ -3,12 +3,13 @@ import * as z from "zod";
 import { parseObject, readInfo, readWatts } from "./payload.ts";
 import type { StripChannel, Translation, Translator } from "./translator.ts";
 
+const statedSerialSchema = z.string().toUpperCase();
 // `ts` and `online` are not read: the server's clock decides both.
 const reportSchema = z.object({
-  serial: z.string().toUpperCase(),
+  serial: statedSerialSchema,
   outlets: z.array(z.object({ i: outletIndexSchema, on: z.boolean(), w: z.unknown().optional() })),
 });
-const ackSchema = z.object({ cmdId: callerIdSchema, ok: z.boolean() });
+const ackSchema = z.object({ cmdId: callerIdSchema, ok: z.boolean(), serial: statedSerialSchema.optional() });
 
 export class QabasTranslator implements Translator {
   // The login was issued for one serial, and every command names it.
@@ -46,7 +47,8 @@ export class QabasTranslator implements Translator {
 
   private translateAck(payload: string): Translation | null {
     const ack = ackSchema.safeParse(parseObject(payload)).data;
-    return ack ? { ack, answersCommand: this.pendingCommandIds.has(ack.cmdId) } : null;
+    if (!ack || (ack.serial !== undefined && ack.serial !== this.channel.login.serial)) return null;
+    return { ack: { cmdId: ack.cmdId, ok: ack.ok }, answersCommand: this.pendingCommandIds.has(ack.cmdId) };
   }
 
   private translateReport(payload: string): Translation | null {

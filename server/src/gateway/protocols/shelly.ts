@@ -31,13 +31,14 @@ export class ShellyTranslator implements Translator {
   private nextCommandOffset = REQUEST_OFFSETS.firstCommand;
   /** By `cmdId`. The request for outlet `index` has the offset `firstOffset + index`, on every resend. */
   private readonly requests = new Map<string, { firstOffset: number; on: boolean }>();
-  private readonly progress = new CommandProgress();
+  private readonly progress: CommandProgress;
   private readonly identity: Partial<StripInfo> = {};
   private info: StripInfo | undefined;
   private isHotspotClosePending = false;
 
   constructor(private readonly channel: StripChannel) {
     this.commandTopic = `${channel.login.topic}/rpc`;
+    this.progress = new CommandProgress(channel);
   }
 
   get isIdentified(): boolean {

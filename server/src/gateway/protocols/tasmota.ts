@@ -1,7 +1,6 @@
 import { LIMITS, type CommandMessage } from "@qabas/contract";
 import type { Clock } from "../../clock.ts";
-import { mergeReports } from "../merge-reports.ts";
-import type { StripInfo, StripReport } from "../types.ts";
+import type { StripInfo } from "../types.ts";
 import { CommandProgress, listOutletIndexes } from "./command-progress.ts";
 import { parseObject, readInfo, readMacSerial, readObject, readWatts, type JsonObject } from "./payload.ts";
 import type { StripChannel, Translation, Translator } from "./translator.ts";
@@ -39,12 +38,12 @@ function readTotalWatts(power: unknown): number | undefined {
 export class TasmotaTranslator implements Translator {
   readonly commandTopic: string;
   private readonly writeLog: WriteLog;
-  private readonly progress = new CommandProgress();
+  private readonly progress: CommandProgress;
   private readonly identity: Partial<StripInfo> = {};
   private info: StripInfo | undefined;
   private isHotspotClosePending = false;
   /** What the latest JSON reply stated. The firmware repeats it in plain text, which is not a second reply. */
-  private expectedDuplicates: RelayState[] = [];
+  private expectedDuplicate: RelayState | undefined;
 
   constructor(
     private readonly channel: StripChannel,
@@ -52,6 +51,7 @@ export class TasmotaTranslator implements Translator {
   ) {
     this.commandTopic = `cmnd/${channel.login.topic}/POWER1`;
     this.writeLog = new WriteLog(clock);
+    this.progress = new CommandProgress(channel);
   }
 
   get isIdentified(): boolean {
@@ -61,18 +61,22 @@ export class TasmotaTranslator implements Translator {
   translateMessage(topic: string, payload: string): Translation | null {
     const [, deviceTopic, name = ""] = /^(?:stat|tele)\/([^/]+)\/([^/]+)$/.exec(topic) ?? [];
     if (deviceTopic !== this.channel.login.topic) return null;
-    if (!payload.startsWith("{")) return this.translatePlainReply(readRelayStates({ [name]: payload }));
+    if (!payload.startsWith("{")) return this.translatePlainReply(readRelayStates({ [name]: payload })[0]);
     const message = parseObject(payload) ?? {};
 
     if (name === "STATE") return this.translateStatus({ StatusSTS: message });
-    if (name === "SENSOR") return this.translateStatus({ StatusSNS: message.ENERGY ? message : undefined });
+    // Other sensors publish here on their own, so a message without `ENERGY` does not mean that there is no meter.
+    if (name === "SENSOR" && message.ENERGY) return this.translateStatus({ StatusSNS: message });
     if (name.startsWith("STATUS")) return this.translateStatus(message);
     // Under `SetOption4 1` a reply's topic is named after its command.
-    if (!/^(RESULT|POWER\d*|WIFICONFIG|COMMAND)$/.test(name)) return null;
-    if ("Uptime" in message) return this.translateStatus({ StatusSTS: message });
+    if (!/^(RESULT|POWER\d*|WIFICONFIG)$/.test(name)) return null;
     if ("WifiConfig" in message) this.isHotspotClosePending = false;
     if (message.Command === "Error") return this.translateError(message.Input);
-    return this.translateJsonReply(readRelayStates(message));
+    const [state, ...otherStates] = readRelayStates(message);
+    // A reply states one relay. The `State` command answers on the same topic, with all of them.
+    if (otherStates.length > 0 || "Uptime" in message) return this.translateStatus({ StatusSTS: message });
+    this.expectedDuplicate = state;
+    return state ? this.translateReply(state) : null;
   }
 
   sendCommand(command: CommandMessage): void {
@@ -126,29 +130,20 @@ export class TasmotaTranslator implements Translator {
     return info ? { info } : null;
   }
 
-  private translateJsonReply(states: RelayState[]): Translation | null {
-    this.expectedDuplicates = states;
-    return states.length > 0 ? this.translateReply(states) : null;
-  }
-
-  private translatePlainReply([state]: RelayState[]): Translation | null {
+  private translatePlainReply(state: RelayState | undefined): Translation | null {
     if (!state) return null;
-    const isDuplicate = this.expectedDuplicates.some(({ index, on }) => index === state.index && on === state.on);
-    this.expectedDuplicates = this.expectedDuplicates.filter(({ index }) => index !== state.index);
-    return isDuplicate ? null : this.translateReply([state]);
+    const isDuplicate = this.expectedDuplicate?.index === state.index && this.expectedDuplicate.on === state.on;
+    this.expectedDuplicate = undefined;
+    return isDuplicate ? null : this.translateReply(state);
   }
 
-  /** A button press looks exactly like a reply. Each stated value confirms at most one command. */
-  private translateReply(states: RelayState[]): Translation {
+  /** A button press looks exactly like a reply. Each reply confirms at most one command. */
+  private translateReply(state: RelayState): Translation {
     if (this.info?.supportsMetering) this.channel.schedulePoll(METER_SETTLING_MS);
-    this.progress.recordStates(states);
-    const report: StripReport = { outlets: states };
-    let translation: Translation = {};
-    for (const { index, on } of states) {
-      const cmdId = this.matchCommand({ index, on });
-      if (cmdId !== undefined && !translation.ack) translation = this.progress.confirmOutlet(cmdId, index, on);
-    }
-    return { ...translation, report: translation.report ? mergeReports(translation.report, report) : report };
+    const cmdId = this.matchCommand(state);
+    if (cmdId !== undefined) return this.progress.confirmOutlet(cmdId, state.index, state.on);
+    this.progress.recordStates([state]);
+    return { report: { outlets: [state] } };
   }
 
   /** Only firmware 14.3 and later says, in `Input`, which command it refused. */
