@@ -1,3 +1,101 @@
-export function OutletEditSheet(): null {
-  return null;
+import { OUTLET_ICONS, outletInputSchema, type OutletIcon, type OutletPatch } from "@qabas/contract";
+import Shield from "lucide-react-native/icons/shield";
+import Star from "lucide-react-native/icons/star";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { closeOutletEditor, useOutletEditorStore, type OutletAddress } from "../state/outlet-editor-store";
+import { editOutlet } from "../state/strip-actions";
+import { useStripDetails, type OutletDetails } from "../state/strips-store";
+import { isolateName } from "../text/bidi";
+import { joinDetails } from "../text/format";
+import { outletIcons } from "../ui/icons";
+import { Sheet } from "../ui/Sheet";
+import { useEditorForm } from "./components/use-editor-form";
+import { QuickTimer } from "./QuickTimer";
+
+/** Picking one of these icons offers protection ticked. */
+const ESSENTIAL_ICONS: OutletIcon[] = ["router", "fridge"];
+
+export function OutletEditSheet(): ReactElement | null {
+  const address = useOutletEditorStore((state) => state.address);
+  return address && <OpenSheet {...address} />;
+}
+
+function OpenSheet({ stripId, outletIndex }: OutletAddress): ReactElement | null {
+  const { t } = useTranslation();
+  const strip = useStripDetails(stripId);
+  const outlet = strip?.outlets[outletIndex];
+  if (!strip || !outlet) return null;
+  return (
+    <Sheet
+      title={t("strip.outletEditor.title")}
+      subtitle={joinDetails(isolateName(strip.name), t("strip.outlet.position", { number: outletIndex + 1 }))}
+      onClose={closeOutletEditor}
+    >
+      <OutletForm key={outlet.id} outlet={outlet} />
+      <QuickTimer stripId={stripId} outletIndex={outletIndex} />
+    </Sheet>
+  );
+}
+
+function OutletForm({ outlet }: { outlet: OutletDetails }): ReactElement {
+  const { t } = useTranslation();
+  const [defaultValues] = useState({
+    name: outlet.name,
+    icon: outlet.icon,
+    favourite: outlet.favourite,
+    protected: outlet.protected,
+  });
+  const form = useEditorForm({
+    schema: outletInputSchema,
+    defaultValues,
+    async onSave(values) {
+      // Only the edited fields are sent, so a rename cannot undo protection set on another phone meanwhile.
+      const changes = Object.entries(values).filter(
+        ([key, value]) => value !== defaultValues[key as keyof OutletPatch],
+      );
+      if (changes.length > 0) await editOutlet(outlet.stripId, outlet.index, Object.fromEntries(changes));
+      closeOutletEditor();
+    },
+  });
+
+  // Never overrides the owner's own choice, and never removes protection that was saved.
+  function offerProtection({ value: icon }: { value: OutletIcon }): void {
+    if (form.getFieldMeta("protected")?.isDirty) return;
+    form.setFieldValue("protected", defaultValues.protected || ESSENTIAL_ICONS.includes(icon), {
+      dontUpdateMeta: true,
+    });
+  }
+
+  const iconOptions = OUTLET_ICONS.map((icon) => ({
+    value: icon,
+    label: t(`strip.outletEditor.icons.${icon}`),
+    icon: outletIcons[icon],
+  }));
+  return (
+    <>
+      <form.AppField name="name">
+        {(field) => <field.NameField label={t("strip.outletEditor.name")} selectTextOnFocus />}
+      </form.AppField>
+      <form.AppField name="icon" listeners={{ onChange: offerProtection }}>
+        {(field) => <field.ChoiceField label={t("strip.outletEditor.icon")} options={iconOptions} />}
+      </form.AppField>
+      <form.AppField name="favourite">
+        {(field) => <field.SwitchField label={t("strip.outletEditor.favourite")} icon={Star} />}
+      </form.AppField>
+      <form.AppField name="protected">
+        {(field) => (
+          <field.SwitchField
+            label={t("strip.outlet.protected")}
+            hint={t("strip.outletEditor.protectedHint")}
+            icon={Shield}
+          />
+        )}
+      </form.AppField>
+      <form.AppForm>
+        <form.DiscardGuard />
+        <form.SaveButton />
+      </form.AppForm>
+    </>
+  );
 }

@@ -74,3 +74,8 @@ export function startConnection(): () => void {
     useConnectionStore.setState(useConnectionStore.getInitialState());
   };
 }
+
+/** False on a development server, where no connection is encrypted and a warning per strip would say nothing. */
+export function isServerEncrypted(): boolean {
+  return getServices().apiUrl.startsWith("https:");
+}

@@ -24,6 +24,10 @@ export function useLocations(): Resource<Location[]> {
   return locationsStore.useResource();
 }
 
+export function useLocationName(locationId: string | null | undefined): string | undefined {
+  return useLocations().data?.find((location) => location.id === locationId)?.name;
+}
+
 export async function createLocation(name: string): Promise<Location> {
   const location = await locationsApi.create(name);
   updateLocations((locations) => upsertById(locations, location));

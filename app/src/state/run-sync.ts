@@ -5,7 +5,7 @@ import { runsApi } from "../api/runs";
 import { isLive } from "./connection-store";
 import { applyOutcomes } from "./live/run-results";
 import { createResourceStore, type Resource } from "./resource-store";
-import { setRequestStatus, storeRuns, useRunsStore } from "./runs-store";
+import { isUndecided, setRequestStatus, storeRuns, useRunsStore } from "./runs-store";
 import { hasExpired } from "./server-time";
 
 const OUTCOME_COUNT = 5 * LIMITS.entriesPerMode;
@@ -68,9 +68,9 @@ export function startRunPolling(): () => void {
       if (request.status === "sending" && hasExpired(request.deadline)) setRequestStatus(request.id, "unanswered");
     }
     if (isReading || !isLive()) return;
-    const undecided = [...runs.filter((run) => !run.done), ...requests.filter(({ status }) => status === "unanswered")];
+    const overdueRuns = [...runs, ...requests].filter((run) => isUndecided(run) && hasExpired(run.deadline));
     isReading = true;
-    await Promise.all(undecided.filter((run) => hasExpired(run.deadline)).map((run) => refreshRuns(run.id)));
+    await Promise.all(overdueRuns.map((run) => refreshRuns(run.id)));
     isReading = false;
   }
 

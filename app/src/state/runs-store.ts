@@ -40,9 +40,16 @@ export function storeRuns(received: Run[]): void {
   }));
 }
 
+/** Whether the result can still change. */
+export function isUndecided(run: Run | RunRequest): boolean {
+  return isStoredRun(run) ? !run.done : run.status === "sending" || run.status === "unanswered";
+}
+
 export function setRequestStatus(runId: string, status: RunRequest["status"]): void {
   useRunsStore.setState(({ requests }) => ({
-    requests: requests.map((request) => (request.id === runId ? { ...request, status } : request)),
+    requests: requests.map((request) =>
+      request.id === runId && isUndecided(request) ? { ...request, status } : request,
+    ),
   }));
 }
 

@@ -1,8 +1,10 @@
 import { TIMINGS } from "@qabas/contract";
 import { useEffect, useState } from "react";
+import { useConnectionStore } from "./connection-store";
 
 /** How long after a deadline the app waits for the server's own verdict before it asks. */
 const DEADLINE_GRACE_MS = 500;
+const DEFAULT_REFRESH_INTERVAL_MS = 15_000;
 
 let clockOffsetMs = 0;
 
@@ -41,11 +43,19 @@ export function getExpiryDelayMs(deadline: string): number {
 }
 
 /** The server's time, refreshed every `intervalMs`. */
-export function useServerTimeMs(intervalMs: number): number {
+export function useServerTimeMs(intervalMs = DEFAULT_REFRESH_INTERVAL_MS): number {
   const [timeMs, setTimeMs] = useState(getServerTimeMs);
   useEffect(() => {
-    const timer = setInterval(() => setTimeMs(getServerTimeMs()), intervalMs);
-    return () => clearInterval(timer);
+    const refreshTime = (): void => setTimeMs(getServerTimeMs());
+    const timer = setInterval(refreshTime, intervalMs);
+    // Timers stand still in the background. A return to the foreground reconnects, and must show true ages at once.
+    const unsubscribe = useConnectionStore.subscribe((state, previous) => {
+      if (state.phase !== previous.phase) refreshTime();
+    });
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
   }, [intervalMs]);
   return timeMs;
 }

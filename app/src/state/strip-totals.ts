@@ -9,12 +9,12 @@ export interface StripTotals {
   watts: number | null;
 }
 
-export function useStripTotals(stripIds: readonly string[]): StripTotals {
+export function useStripTotals(strips: readonly { id: string }[]): StripTotals {
   return useStripsStore(
     useShallow(({ liveById }) => {
       const totals: StripTotals = { onOutletCount: 0, offlineStripCount: 0, watts: null };
-      for (const stripId of stripIds) {
-        const strip = liveById.get(stripId);
+      for (const { id } of strips) {
+        const strip = liveById.get(id);
         if (!strip?.reported?.online) {
           totals.offlineStripCount++;
           continue;

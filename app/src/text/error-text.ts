@@ -1,5 +1,5 @@
-import { t } from "i18next";
 import { getErrorCode } from "../api/api-error";
+import { t } from "./i18n";
 
 /** The Arabic message for a failed request. Anything but an `ApiError` reads as an unexpected error. */
 export function describeError(error: unknown): string {

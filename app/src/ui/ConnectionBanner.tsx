@@ -1,3 +1,60 @@
-export function ConnectionBanner(): null {
-  return null;
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import { useEffect, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { reconnect } from "../state/connection";
+import { useConnectionStatus, type ConnectionStatus } from "../state/connection-store";
+import { IconButton } from "./IconButton";
+import { columnStyles } from "./metrics";
+import { Spinner } from "./Spinner";
+import { Text } from "./Text";
+import { colors, sizes, spacing } from "./theme";
+import { useAlertAnnouncement } from "./use-alert-announcement";
+
+/** An ordinary connection attempt ends sooner than this, and so never shifts the layout. */
+const CONNECTING_BANNER_DELAY_MS = 1500;
+
+export function ConnectionBanner(): ReactElement | null {
+  const status = useConnectionStatus();
+  return status === "live" ? null : <OutageBanner status={status} />;
 }
+
+function OutageBanner({ status }: { status: Exclude<ConnectionStatus, "live"> }): ReactElement | null {
+  const { t } = useTranslation();
+  const [isShown, setIsShown] = useState(false);
+  if (!isShown && status !== "connecting") setIsShown(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsShown(true), CONNECTING_BANNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const title = t(`home.connection.${status}`);
+  useAlertAnnouncement(isShown ? title : undefined);
+  if (!isShown) return null;
+  return (
+    <View role="alert" testID="connection-banner" style={styles.banner}>
+      <View style={[columnStyles.wide, styles.row]}>
+        {status === "connecting" ? <Spinner color={colors.ink} /> : <CloudOff color={colors.ink} size={sizes.icon} />}
+        <View style={styles.texts}>
+          <Text variant="smallLabel" color={colors.ink}>
+            {title}
+          </Text>
+          <Text variant="caption" color={colors.ink}>
+            {t("home.connection.consequence")}
+          </Text>
+        </View>
+        <View style={styles.action}>
+          <IconButton label={t("home.connection.reconnect")} icon={RotateCw} color={colors.ink} onPress={reconnect} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { backgroundColor: colors.text },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.xs },
+  texts: { flex: 1 },
+  action: { marginHorizontal: -spacing.md },
+});

@@ -141,7 +141,8 @@ describe("for any order and repetition of a server's messages", () => {
     const property = fc.property(historyArbitrary, ({ transitions }) =>
       transitions.every(({ before, after }) =>
         after.shownOutlets.every((shown, index) => {
-          const isHeld = findPendingCommand(after.pendingCommands, index) && before.reported;
+          const isHeld =
+            before.reported && [before, after].every((strip) => findPendingCommand(strip.pendingCommands, index));
           return shown === (isHeld ? before.shownOutlets[index] : after.reported?.outlets[index]);
         }),
       ),

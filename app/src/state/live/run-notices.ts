@@ -1,6 +1,6 @@
 import type { Run } from "@qabas/contract";
 import { isStoredRun, type RunRequest } from "../runs-store";
-import { hasFailures } from "./run-results";
+import { isFailedEntry } from "./run-results";
 
 const HOUR_MS = 3_600_000;
 /** Long enough to outlast a weekend. */
@@ -9,7 +9,7 @@ const SUCCESS_NOTICE_LIFETIME_MS = 12 * HOUR_MS;
 
 /** Whether some outlet did not, or may not have, switched. */
 export function needsAttention(run: Run | RunRequest): boolean {
-  return isStoredRun(run) ? hasFailures(run) : run.status !== "sending";
+  return isStoredRun(run) ? run.entries.some(isFailedEntry) : run.status !== "sending";
 }
 
 /**

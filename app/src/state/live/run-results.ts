@@ -1,4 +1,4 @@
-import { summarizeRun, type CommandOutcome, type Run } from "@qabas/contract";
+import { summarizeRun, type CommandOutcome, type Run, type RunEntry } from "@qabas/contract";
 
 /** Fills in the pending entries whose commands have ended. Returns `run` itself when there are none. */
 export function applyOutcomes(run: Run, outcomes: ReadonlyMap<string, CommandOutcome>): Run {
@@ -27,6 +27,6 @@ export function mergeRun(runs: Run[], run: Run): Run[] {
   return [run, ...runs].sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
 }
 
-export function hasFailures(run: Run): boolean {
-  return run.done && run.applied < run.total;
+export function isFailedEntry({ result }: RunEntry): boolean {
+  return result === "failed" || result === "timeout" || result === "offline";
 }

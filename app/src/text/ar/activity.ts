@@ -1,1 +1,29 @@
-export const activity = {} as const;
+export const activity = {
+  title: "السجل",
+  emptyTitle: "لا يوجد نشاط بعد",
+  emptyMessage: "سيظهر هنا كل تشغيل وإطفاء وسببه، وكل انقطاع في الاتصال.",
+  today: "اليوم",
+  stripTime: "الأوقات بتوقيت المشترك",
+  loadOlder: "عرض الأقدم",
+  sources: {
+    manual: "من التطبيق",
+    allOff: "من «إطفاء الكل» في «{{name}}»",
+    mode: "من الوضع «{{name}}»",
+    schedule: "من جدول الساعة {{name}}",
+    timer: "من مؤقّت",
+  },
+  statuses: {
+    pending: "بانتظار التأكيد",
+    acked: "تأكّد خلال {{seconds}} ثانية",
+    failed: "رفضه المشترك",
+    timeout: "انتهت المهلة دون تأكيد",
+  },
+  changedAtStrip: "من المشترك نفسه، كالضغط على زرّه",
+  changedWhileAway: {
+    on: "وُجد المنفذ «{{name}}» يعمل",
+    off: "وُجد المنفذ «{{name}}» مطفأً",
+    detail: "تغيّر والمشترك غير متصل، وقد يكون السبب انقطاع الكهرباء",
+  },
+  wentOffline: "انقطع اتصال المشترك",
+  cameOnline: "عاد اتصال المشترك",
+} as const;

@@ -1,1 +1,38 @@
-export const runs = {} as const;
+export const runs = {
+  allOffTitle: "إطفاء الكل: {{name}}",
+  applied: "تم تطبيق {{applied}} من {{total}}",
+  allProtected: "كل المنافذ محمية، فلم يُطفأ شيء",
+  awaitingResult: "بانتظار اكتمال النتيجة",
+  retryRest: "أعد المحاولة للباقي",
+  disconnected: "انقطع اتصال هاتفك. يواصل الخادم التنفيذ، وستكتمل النتيجة عند عودة الاتصال.",
+  deletedStrip: "منفذ في مشترك محذوف",
+  headings: { protected: "منافذ محمية لم تُطفأ", acked: "منافذ طُبّق عليها الأمر" },
+  currentState: { on: "يعمل الآن", off: "مطفأ الآن" },
+  action: { on: "التشغيل", off: "الإطفاء" },
+  results: {
+    pending: "بانتظار تأكيد {{action}}",
+    acked: "تم {{action}}",
+    failed: "رفض المشترك «{{strip}}» {{action}}",
+    timeout: "انتهت المهلة: لم يؤكد المشترك «{{strip}}» {{action}}",
+    offline: "تم التخطي: المشترك «{{strip}}» غير متصل",
+    protected: "محمي، بقي على حاله",
+  },
+  request: {
+    sending: "جارٍ الإرسال…",
+    unanswered: "النتيجة غير معروفة بعد",
+    unansweredDetail: "لم يصل تأكيد من الخادم، وربما نُفّذ الطلب. ستظهر النتيجة هنا وفي الرئيسية عند عودة الاتصال.",
+    notStarted: "لم يُنفَّذ الطلب",
+    undeliveredDetail: "لم يصل الطلب إلى الخادم في وقته، فلم يتغير أي منفذ.",
+  },
+  notice: {
+    unapplied: "لم يتأكد: {{names}}",
+    unappliedAndMore: "لم يتأكد: {{names}}، وغيرها",
+    dismiss: "إخفاء نتيجة {{name}}",
+  },
+  history: {
+    title: "النتائج السابقة",
+    subtitle: "آخر ما نُفّذ من الأوضاع و«إطفاء الكل»",
+    emptyTitle: "لا توجد نتائج بعد",
+    emptyMessage: "شغّل وضعًا أو اضغط «إطفاء الكل»، وستبقى نتيجته هنا.",
+  },
+} as const;

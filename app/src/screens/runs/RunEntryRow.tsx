@@ -1,0 +1,67 @@
+import type { RunEntry } from "@qabas/contract";
+import Check from "lucide-react-native/icons/check";
+import CircleX from "lucide-react-native/icons/circle-x";
+import ClockAlert from "lucide-react-native/icons/clock-alert";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import Shield from "lucide-react-native/icons/shield";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useIsLive } from "../../state/connection-store";
+import { isFailedEntry } from "../../state/live/run-results";
+import { useLocationName } from "../../state/locations-store";
+import { useStrip, useStripDetails } from "../../state/strips-store";
+import { isolateName } from "../../text/bidi";
+import { joinDetails } from "../../text/format";
+import { Badge } from "../../ui/Badge";
+import { ListRow } from "../../ui/ListRow";
+import { colors } from "../../ui/theme";
+
+const RESULT_ICONS = {
+  pending: { icon: Hourglass, iconColor: colors.quiet },
+  acked: { icon: Check, iconColor: colors.success },
+  failed: { icon: CircleX, iconColor: colors.error },
+  timeout: { icon: ClockAlert, iconColor: colors.error },
+  offline: { icon: WifiOff, iconColor: colors.error },
+  protected: { icon: Shield, iconColor: colors.link },
+};
+
+export const RunEntryRow = memo(function RunEntryRow({ entry }: { entry: RunEntry }): ReactElement {
+  const { t } = useTranslation();
+  const strip = useStripDetails(entry.stripId);
+  const locationName = useLocationName(strip?.locationId);
+  const outlet = strip?.outlets[entry.outletIndex];
+  if (!strip || !outlet)
+    return <ListRow testID="run-entry" title={t("runs.deletedStrip")} {...RESULT_ICONS[entry.result]} />;
+
+  const stripName = isolateName(strip.name);
+  const isFailed = isFailedEntry(entry);
+  return (
+    <ListRow
+      testID="run-entry"
+      title={isolateName(outlet.name)}
+      subtitle={joinDetails(
+        locationName && isolateName(locationName),
+        // The reason for a failure names the strip itself.
+        !isFailed && stripName,
+        t(`runs.results.${entry.result}`, { strip: stripName, action: t(`runs.action.${entry.state}`) }),
+      )}
+      trailing={(isFailed || entry.result === "protected") && <CurrentState entry={entry} />}
+      {...RESULT_ICONS[entry.result]}
+    />
+  );
+});
+
+/** A timeout only means "not confirmed", so the strip's latest word says whether the outlet stayed on. */
+function CurrentState({ entry }: { entry: RunEntry }): ReactElement | null {
+  const { t } = useTranslation();
+  const isLive = useIsLive();
+  const state = useStrip(entry.stripId)?.outlets[entry.outletIndex]?.state ?? "unknown";
+  if (!isLive || state === "unknown") return null;
+  return (
+    <View>
+      <Badge label={t(`runs.currentState.${state}`)} tone={state} />
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+import type { OutletState } from "@qabas/contract";
+import Minus from "lucide-react-native/icons/minus";
+import Power from "lucide-react-native/icons/power";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, View } from "react-native";
+import { Spinner } from "./Spinner";
+import { Text } from "./Text";
+import { colors, radii, sizes, spacing, tones } from "./theme";
+
+const KNOB_SIZE = 34;
+
+interface OutletToggleProps {
+  name: string;
+  /** The confirmed state. A press never moves the knob by itself. */
+  state: OutletState;
+  isPending: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+export function OutletToggle({ name, state, isPending, isDisabled, onPress }: OutletToggleProps): ReactElement {
+  const { t } = useTranslation();
+  const isUnknown = state === "unknown";
+  const Icon = isUnknown ? Minus : Power;
+  return (
+    <Pressable
+      role="switch"
+      // A switch has no third value, and an unknown outlet must not be spoken as merely off.
+      aria-label={isUnknown ? `${name}، ${t("common.state.unknown")}` : name}
+      aria-checked={state === "on"}
+      aria-busy={isPending}
+      disabled={isDisabled || isPending}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      {({ pressed }) => (
+        <>
+          <Text variant="caption" color={isDisabled ? colors.quiet : colors.text}>
+            {isUnknown ? t("strip.outlet.unknown") : t(`common.state.${state}`)}
+          </Text>
+          <View style={[styles.track, trackStyles[state], isDisabled && styles.disabled]}>
+            <View style={[styles.knob, pressed && styles.pressedKnob]}>
+              {isPending ? <Spinner color={colors.ink} /> : <Icon color={colors.ink} size={18} />}
+            </View>
+          </View>
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+const trackStyles = StyleSheet.create({
+  on: { alignItems: "flex-end", backgroundColor: tones.on.face, borderTopColor: tones.on.edge },
+  off: { alignItems: "flex-start", backgroundColor: tones.off.face, borderTopColor: tones.off.edge },
+  unknown: { alignItems: "center", backgroundColor: colors.well, borderTopColor: colors.well },
+});
+
+const styles = StyleSheet.create({
+  target: { flexDirection: "row", alignItems: "center", gap: spacing.sm, minHeight: sizes.touchTarget },
+  track: {
+    width: 2 * KNOB_SIZE + spacing.xs,
+    padding: spacing.xs,
+    paddingTop: 2,
+    borderTopWidth: 2,
+    borderRadius: radii.md,
+  },
+  disabled: { opacity: 0.45 },
+  knob: {
+    width: KNOB_SIZE,
+    height: KNOB_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.sm,
+    backgroundColor: colors.bright,
+  },
+  pressedKnob: { transform: [{ scale: 0.88 }] },
+});
