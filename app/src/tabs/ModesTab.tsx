@@ -1,3 +1,103 @@
-export function ModesTab(): null {
-  return null;
+import type { Mode } from "@qabas/contract";
+import History from "lucide-react-native/icons/history";
+import Layers from "lucide-react-native/icons/layers";
+import Play from "lucide-react-native/icons/play";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList } from "react-native";
+import { summarizeChoices } from "../editors/mode/choice-summary";
+import { useAppNavigation } from "../navigation/routes";
+import { useIsLive } from "../state/connection-store";
+import { useModes } from "../state/modes-store";
+import { runMode } from "../state/run-actions";
+import { isolateName } from "../text/bidi";
+import { describeError } from "../text/error-text";
+import { EmptyState } from "../ui/EmptyState";
+import { ErrorState } from "../ui/ErrorState";
+import { IconKey } from "../ui/IconKey";
+import { listContentStyles, useGridMetrics } from "../ui/metrics";
+import { Screen } from "../ui/Screen";
+import { Shimmer } from "../ui/Shimmer";
+import { NewTile, Tile } from "../ui/Tile";
+
+export function ModesTab(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { columnCount, tileWidth, gap } = useGridMetrics();
+  const { data: modes, error, reload } = useModes();
+  const openNewMode = (): void => navigation.navigate("ModeEditor");
+
+  function renderPlaceholder(): ReactElement {
+    if (!modes)
+      return error ? <ErrorState message={describeError(error)} onRetry={reload} /> : <Shimmer shape="tiles" />;
+    return (
+      <EmptyState
+        icon={Layers}
+        title={t("modes.emptyTitle")}
+        message={t("modes.emptyMessage")}
+        action={{ label: t("modes.new"), icon: Plus, onPress: openNewMode }}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t("common.tabs.Modes")}
+      subtitle={t("modes.subtitle")}
+      width="wide"
+      isScrollable={false}
+      actions={
+        <IconKey
+          label={t("modes.history")}
+          icon={History}
+          tone="surface"
+          onPress={() => navigation.navigate("RunHistory")}
+        />
+      }
+    >
+      <FlatList<Mode | "new">
+        // FlatList cannot change its column count while mounted.
+        key={columnCount}
+        data={modes?.length ? [...modes, "new"] : []}
+        keyExtractor={(item) => (item === "new" ? item : item.id)}
+        renderItem={({ item }) =>
+          item === "new" ? (
+            <NewTile label={t("modes.new")} width={tileWidth} onPress={openNewMode} />
+          ) : (
+            <ModeTile mode={item} width={tileWidth} />
+          )
+        }
+        numColumns={columnCount}
+        columnWrapperStyle={{ gap }}
+        contentContainerStyle={listContentStyles.wide}
+        ListEmptyComponent={renderPlaceholder()}
+      />
+    </Screen>
+  );
+}
+
+function ModeTile({ mode, width }: { mode: Mode; width: number }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  // A mode has no entries once all of its strips are deleted.
+  const canRun = useIsLive() && mode.entries.length > 0;
+  const name = isolateName(mode.name);
+  const summary = summarizeChoices(mode.entries.map((entry) => entry.state)) || t("modes.noOutlets");
+  return (
+    <Tile
+      title={mode.name}
+      label={t("modes.run", { name, summary })}
+      details={[summary]}
+      icon={Play}
+      tone={canRun ? "primary" : "unavailable"}
+      width={width}
+      isDisabled={!canRun}
+      onPress={() => runMode(mode)}
+      pencil={{
+        label: t("modes.edit", { name }),
+        onPress: () => navigation.navigate("ModeEditor", { modeId: mode.id }),
+      }}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import { postPairing } from "../../api/pairings";
+import { pairingsApi } from "../../api/pairings";
 import type { PairingService } from "../pairing-service";
 import type { HotspotConnector } from "./hotspot-connector";
 import { setUpStrip } from "./set-up-strip";
@@ -16,7 +16,8 @@ export function createPairingService(connector: HotspotConnector | null): Pairin
         previousSetup = Promise.allSettled([setup]);
         return setup;
       }),
-    createManualPairing: ({ protocol, serial }, supportsTls) => postPairing({ protocol, serial, tls: supportsTls }),
+    createManualPairing: ({ protocol, serial }, supportsTls) =>
+      pairingsApi.create({ protocol, serial, tls: supportsTls }),
     waitForStrip,
   };
 }

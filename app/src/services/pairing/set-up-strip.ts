@@ -1,6 +1,6 @@
 import { TIMINGS, type Pairing } from "@qabas/contract";
 import { hasErrorCode } from "../../api/client";
-import { postPairing } from "../../api/pairings";
+import { pairingsApi } from "../../api/pairings";
 import type { PairingTarget, PendingPairing, SetupOptions } from "../pairing-service";
 import { parseGatewayAddress } from "./gateway-address";
 import type { HotspotConnector } from "./hotspot-connector";
@@ -22,11 +22,11 @@ interface PairingChoices {
 
 /** The server is out of reach from the hotspot, where a Tasmota strip first states whether it has TLS. */
 async function createPairings({ protocol, serial }: PairingTarget): Promise<PairingChoices> {
-  const preferred = await postPairing({ protocol, serial });
+  const preferred = await pairingsApi.create({ protocol, serial });
   if (!parseGatewayAddress(preferred.gateway).usesTls) return { preferred, plain: preferred };
   if (protocol !== "tasmota") return { preferred, plain: null };
   try {
-    return { preferred, plain: await postPairing({ protocol, serial, tls: false }) };
+    return { preferred, plain: await pairingsApi.create({ protocol, serial, tls: false }) };
   } catch (error) {
     if (hasErrorCode(error, "tls_required")) return { preferred, plain: null };
     throw error;

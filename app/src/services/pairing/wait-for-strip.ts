@@ -1,18 +1,16 @@
 import type { PairingProgress } from "@qabas/contract";
-import { hasErrorCode } from "../../api/client";
-import { fetchPairingProgress } from "../../api/pairings";
+import { hasErrorCode, isTransientFailure } from "../../api/api-error";
+import { pairingsApi } from "../../api/pairings";
 import type { FoundStrip, PendingPairing } from "../pairing-service";
 import { PairingError } from "./pairing-error";
 import { pollUntil } from "./polling";
 
-/** Expected while the phone returns from the hotspot to its own network. */
-const TRANSIENT_ERROR_CODES = ["network", "unavailable", "too_many_requests"] as const;
-
 async function readProgress(pairingId: string): Promise<PairingProgress | null> {
   try {
-    return await fetchPairingProgress(pairingId);
+    return await pairingsApi.getProgress(pairingId);
   } catch (error) {
-    if (TRANSIENT_ERROR_CODES.some((code) => hasErrorCode(error, code))) return null;
+    // Expected while the phone returns from the hotspot to its own network.
+    if (isTransientFailure(error) || hasErrorCode(error, "too_many_requests")) return null;
     // The server deletes a pairing some time after it has expired.
     if (hasErrorCode(error, "not_found")) return { status: "expired" };
     throw error;

@@ -13,9 +13,11 @@ function createWifiTextSchema(maximumBytes: number, message: string): z.ZodStrin
     .refine((text) => new TextEncoder().encode(text).length <= maximumBytes, message);
 }
 
+export const ssidSchema = createWifiTextSchema(MAXIMUM_SSID_BYTES, "wifi_name_too_long");
+
 /** Both values are taken exactly as typed. An empty `password` means an open network. */
 export const wifiDetailsSchema = z.object({
-  ssid: createWifiTextSchema(MAXIMUM_SSID_BYTES, "wifi_name_too_long").min(1, "required"),
+  ssid: ssidSchema.min(1, "required"),
   password: createWifiTextSchema(MAXIMUM_PASSWORD_BYTES, "wifi_password_too_long"),
 });
 export type WifiDetails = z.infer<typeof wifiDetailsSchema>;

@@ -1,1 +1,27 @@
-export const stripEditor = {} as const;
+export const stripEditor = {
+  title: "تعديل المشترك",
+  name: "اسم المشترك",
+  namePlaceholder: "مثل: ركن التلفاز",
+  location: "الموقع",
+  newLocation: "موقع جديد",
+  newLocationName: "اسم الموقع الجديد",
+  newLocationPlaceholder: "مثل: غرفة المعيشة",
+  timeZone: "المنطقة الزمنية",
+  timeZoneHint: "تعمل الجداول ويُحسب الاستهلاك اليومي بهذا التوقيت.",
+  timeZoneSearch: "ابحث عن مدينة أو بلد",
+  noTimeZones: "لا توجد منطقة بهذا الاسم. جرّب اسم البلد أو عاصمته.",
+  utc: "التوقيت العالمي",
+  utcOffset: "غرينتش {{offset}}",
+  device: "الجهاز",
+  family: "النوع",
+  serial: "الرقم التسلسلي",
+  firmware: "إصدار البرنامج",
+  unknownFirmware: "غير معروف",
+  unencrypted: "اتصال هذا المشترك غير مشفّر: من يعترضه يستطيع رؤية حالته والتحكم في منافذه.",
+  changeWifiHint: "تبقى الأسماء والجداول والسجل كما هي",
+  delete: "حذف المشترك",
+  deleteTitle: "حذف المشترك «{{name}}»؟",
+  deleteMessage:
+    "ستُحذف منافذه وجداوله ومؤقّتاته وسجله وبيانات استهلاكه نهائيًا، ويُزال من الأوضاع، ويصبح رقمه التسلسلي متاحًا لأي حساب. لن يتغير تشغيل الأجهزة الموصولة به.",
+  deleted: "حُذف المشترك «{{name}}»",
+} as const;

@@ -25,4 +25,5 @@ export const validation = {
   day_required: "اختر يومًا واحدًا على الأقل.",
   outlet_required: "اختر منفذًا واحدًا على الأقل.",
   invalid_duration: "اختر مدة من دقيقة واحدة إلى 24 ساعة.",
+  too_many_outlets: "الحد الأقصى {{count}} منفذ في الوضع الواحد.",
 } as const;

@@ -1,0 +1,84 @@
+import { stripInputSchema, type Strip } from "@qabas/contract";
+import { getCalendars } from "expo-localization";
+import Plus from "lucide-react-native/icons/plus";
+import { useEffect, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import * as z from "zod";
+import { useEditorForm } from "../../editors/components/use-editor-form";
+import { LocationField } from "../../editors/strip/LocationField";
+import { useAppNavigation } from "../../navigation/routes";
+import { locationChoiceSchema, resolveLocationId } from "../../state/location-choice";
+import { toPairingError, type PairingFlow, type StepNamed } from "../../state/pairing-flow";
+import { claimStrip } from "../../state/strip-actions";
+import { announceMessage } from "../../ui/announce";
+import { Notice } from "../../ui/Notice";
+
+const namingFormSchema = stripInputSchema
+  .pick({ name: true })
+  .extend({ location: locationChoiceSchema, shouldAddAnother: z.boolean() });
+type NamingInput = z.infer<typeof namingFormSchema>;
+
+interface NamingStepProps {
+  flow: PairingFlow;
+  step: StepNamed<"found">;
+  locationId: string | null;
+  onAddAnother: (strip: Strip) => void;
+}
+
+export function NamingStep({ flow, step, locationId, onAddAnother }: NamingStepProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  useEffect(() => announceMessage(t("pairing.naming.connected")), [t]);
+
+  async function saveStrip({ name, location, shouldAddAnother }: NamingInput): Promise<void> {
+    try {
+      const strip = await claimStrip({
+        pairingId: step.pairingId,
+        name,
+        locationId: await resolveLocationId(location),
+        timeZone: getCalendars()[0].timeZone ?? "UTC",
+      });
+      if (shouldAddAnother) onAddAnother(strip);
+      else navigation.replace("StripDetail", { stripId: strip.id });
+    } catch (error) {
+      // The form shows a failure that another save can overcome. These two end the pairing.
+      if (!toPairingError(error)) throw error;
+      flow.showStep({ name: "failed", target: step.target, isManual: step.isManual, error });
+    }
+  }
+
+  const defaultValues: NamingInput = {
+    name: "",
+    location: { kind: "existing", id: locationId },
+    shouldAddAnother: false,
+  };
+  const form = useEditorForm({ schema: namingFormSchema, defaultValues, onSave: saveStrip });
+  return (
+    <>
+      <Notice kind="success" message={t("pairing.naming.connected")} />
+      <form.AppField name="name">
+        {(field) => (
+          <field.NameField
+            label={t("stripEditor.name")}
+            placeholder={t("stripEditor.namePlaceholder")}
+            onSubmitEditing={Keyboard.dismiss}
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="location">{() => <LocationField />}</form.AppField>
+      <form.AppField name="shouldAddAnother">
+        {(field) => (
+          <field.SwitchField
+            label={t("pairing.naming.addAnother")}
+            hint={t("pairing.naming.addAnotherHint")}
+            icon={Plus}
+          />
+        )}
+      </form.AppField>
+      <form.AppForm>
+        <form.SaveButton />
+      </form.AppForm>
+    </>
+  );
+}
