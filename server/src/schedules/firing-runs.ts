@@ -1,0 +1,94 @@
+import { TIMINGS, type FiringResult } from "@qabas/contract";
+import type { ServerContext } from "../context.ts";
+import { queryRows } from "../db/query.ts";
+import type { RunService } from "../runs/run-service.ts";
+import {
+  buildReadyCondition,
+  getFiringResult,
+  MAXIMUM_LATENESS_MS,
+  type Firing,
+  type FiringChange,
+  type ReadyParameters,
+} from "./firing.ts";
+
+// Each batch gets its own 10 s deadline, and a tap waits behind one batch at most.
+const FIRINGS_PER_BATCH = 500;
+
+// A firing waits for its strip's earlier ones to end, since another process may still be claiming or starting them.
+// `name` is a schedule's time, which orders the firings that a clock change moved to one instant.
+const SELECT_STARTABLE_FIRINGS = `
+  SELECT id, user_id AS "userId", strip_id AS "stripId", kind, subject_id AS "subjectId", name, action,
+    outlet_indexes AS "outletIndexes", due_at AS "dueAt"
+  FROM schedule_firings AS firings JOIN strip_states USING (strip_id)
+  WHERE result IS NULL AND ${buildReadyCondition("due_at")}
+    AND (SELECT true FROM runs WHERE runs.user_id = firings.user_id AND runs.id = firings.id) IS NULL
+    AND (due_at, name) <= ALL (
+      SELECT due_at, name FROM (
+        SELECT strip_id, due_at, name FROM schedule_firings WHERE result IS NULL
+        UNION ALL SELECT strip_id, next_run_at, time FROM schedules
+        UNION ALL SELECT strip_id, run_at, '' FROM timers WHERE status = 'active'
+      ) AS others
+      WHERE others.strip_id = firings.strip_id AND others.due_at IS NOT NULL
+    )`;
+
+const SELECT_UNFINISHED_FIRINGS = `
+  SELECT id, user_id AS "userId", due_at AS "dueAt" FROM schedule_firings WHERE result IS NULL`;
+
+const STORE_RESULTS = `
+  WITH locked AS MATERIALIZED (
+    SELECT input.* FROM json_to_recordset($1) AS input (id text, result text)
+    JOIN schedule_firings AS firings USING (id) JOIN strips ON strips.id = strip_id
+    WHERE firings.result IS NULL
+    FOR KEY SHARE OF strips SKIP LOCKED FOR UPDATE OF firings SKIP LOCKED
+  ), finished AS (
+    UPDATE schedule_firings AS firings SET result = locked.result FROM locked WHERE firings.id = locked.id
+    RETURNING firings.*
+  ), updated_schedules AS (
+    UPDATE schedules SET last_run_at = due_at, last_firing_result = result
+    FROM (SELECT DISTINCT ON (subject_id) * FROM finished ORDER BY subject_id, due_at DESC) AS latest
+    WHERE schedules.id = subject_id AND (last_run_at IS NULL OR last_run_at < due_at)
+  ), updated_timers AS (
+    UPDATE timers SET result = finished.result FROM finished WHERE timers.id = subject_id
+  )
+  SELECT user_id AS "userId", kind FROM finished`;
+
+/** Starts the runs of claimed firings, whichever process claimed them. A repeated run id switches nothing. */
+export async function startFirings(
+  { database, clock }: ServerContext,
+  runs: RunService,
+  parameters: ReadyParameters,
+): Promise<void> {
+  const firings = await queryRows<Firing>(database, SELECT_STARTABLE_FIRINGS, parameters);
+  for (let index = 0; index < firings.length; index += FIRINGS_PER_BATCH) {
+    const timelyFirings = firings
+      .slice(index, index + FIRINGS_PER_BATCH)
+      .filter((firing) => clock.now() - firing.dueAt.getTime() <= MAXIMUM_LATENESS_MS);
+    await Promise.all(
+      timelyFirings.map(({ id, userId, stripId, kind, subjectId, name, action, outletIndexes }) => {
+        const entries = outletIndexes.map((outletIndex) => ({ stripId, outletIndex, state: action }));
+        return runs.startRun({ userId, id, kind, subjectId, name, entries });
+      }),
+    );
+  }
+}
+
+type UnfinishedFiring = Pick<Firing, "id" | "userId" | "dueAt">;
+
+async function findResult(runs: RunService, firing: UnfinishedFiring, now: number): Promise<FiringResult | null> {
+  const run = await runs.findRun(firing.userId, firing.id);
+  if (run) return run.done ? getFiringResult(run.entries.map((entry) => entry.result)) : null;
+  // A run started at the last moment may not be stored yet; after its deadline it can send nothing.
+  return now - firing.dueAt.getTime() > MAXIMUM_LATENESS_MS + TIMINGS.commandTimeoutMs ? "late" : null;
+}
+
+/** Stores the result of each firing that has one, on the firing and on its schedule or timer. */
+export async function finishFirings({ database, clock }: ServerContext, runs: RunService): Promise<FiringChange[]> {
+  const now = clock.now();
+  const firings = await queryRows<UnfinishedFiring>(database, SELECT_UNFINISHED_FIRINGS, []);
+  const results = await Promise.all(
+    firings.map(async (firing) => ({ id: firing.id, result: await findResult(runs, firing, now) })),
+  );
+  const knownResults = results.filter(({ result }) => result !== null);
+  if (knownResults.length === 0) return [];
+  return queryRows<FiringChange>(database, STORE_RESULTS, [JSON.stringify(knownResults)]);
+}
