@@ -38,9 +38,9 @@ export function addAccountRoutes(context: AccountContext, router: Router): void 
   router.patch("/account", async (request, response) => {
     const update = parseInput(accountUpdateSchema, request.body);
     const { user, session } = await findAccount(getCaller(response));
-    await user.update(update);
+    await models.User.update(update, { where: { id: user.id } });
     live.notifyChange(user.id, { resource: "account" });
-    response.json(serializeUser(user, session.pushToken));
+    response.json({ ...serializeUser(user, session.pushToken), ...update });
   });
 
   router.put("/account/password", async (request, response) => {

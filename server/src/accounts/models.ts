@@ -1,14 +1,8 @@
 import type { PlatformProvider } from "@qabas/contract";
-import {
-  DataTypes,
-  type InferAttributes,
-  type InferCreationAttributes,
-  type Model,
-  type ModelStatic,
-  type Sequelize,
-} from "sequelize";
+import { DataTypes, type Sequelize } from "sequelize";
+import type { TableModel } from "../db/table-model.ts";
 
-export interface UserRow extends Model<InferAttributes<UserRow>, InferCreationAttributes<UserRow>> {
+export interface UserRow {
   id: string;
   email: string;
   displayName: string;
@@ -19,7 +13,7 @@ export interface UserRow extends Model<InferAttributes<UserRow>, InferCreationAt
   platformSubject: string | null;
 }
 
-export interface SessionRow extends Model<InferAttributes<SessionRow>, InferCreationAttributes<SessionRow>> {
+export interface SessionRow {
   id: string;
   userId: string;
   tokenHash: string;
@@ -27,28 +21,16 @@ export interface SessionRow extends Model<InferAttributes<SessionRow>, InferCrea
   pushToken: string | null;
 }
 
-interface ResetCodeRow extends Model<InferAttributes<ResetCodeRow>> {
-  userId: string;
-  codeHash: string;
-  attemptCount: number;
-  expiresAt: Date;
-}
-
-interface SignInNonceRow extends Model<InferAttributes<SignInNonceRow>> {
-  nonceHash: string;
-  expiresAt: Date;
-}
-
 export interface AccountModels {
-  User: ModelStatic<UserRow>;
-  Session: ModelStatic<SessionRow>;
-  ResetCode: ModelStatic<ResetCodeRow>;
-  SignInNonce: ModelStatic<SignInNonceRow>;
+  User: TableModel<UserRow, Partial<UserRow>>;
+  Session: TableModel<SessionRow>;
+  ResetCode: TableModel<{ userId: string; codeHash: string; attemptCount: number; expiresAt: Date }>;
+  SignInNonce: TableModel<{ nonceHash: string; expiresAt: Date }>;
 }
 
 export function defineAccountModels(database: Sequelize): AccountModels {
   return {
-    User: database.define<UserRow>("user", {
+    User: database.define("user", {
       id: { type: DataTypes.UUID, primaryKey: true },
       email: DataTypes.TEXT,
       displayName: DataTypes.TEXT,
@@ -57,20 +39,20 @@ export function defineAccountModels(database: Sequelize): AccountModels {
       platformProvider: DataTypes.TEXT,
       platformSubject: DataTypes.TEXT,
     }),
-    Session: database.define<SessionRow>("session", {
+    Session: database.define("session", {
       id: { type: DataTypes.UUID, primaryKey: true },
       userId: DataTypes.UUID,
       tokenHash: DataTypes.TEXT,
       lastUsedAt: DataTypes.DATE,
       pushToken: DataTypes.TEXT,
     }),
-    ResetCode: database.define<ResetCodeRow>("resetCode", {
+    ResetCode: database.define("resetCode", {
       userId: { type: DataTypes.UUID, primaryKey: true },
       codeHash: DataTypes.TEXT,
       attemptCount: DataTypes.INTEGER,
       expiresAt: DataTypes.DATE,
     }),
-    SignInNonce: database.define<SignInNonceRow>("signInNonce", {
+    SignInNonce: database.define("signInNonce", {
       nonceHash: { type: DataTypes.TEXT, primaryKey: true },
       expiresAt: DataTypes.DATE,
     }),
