@@ -3,17 +3,15 @@ import { startStandIns, type StandIns } from "@qabas/dev/stand-ins.ts";
 import type { SimulatedStrip, SimulatedStripOptions } from "@qabas/dev/strips/simulated-strip.ts";
 import { waitUntil } from "@qabas/dev/wait-until.ts";
 import { createWorkbench } from "@qabas/dev/workbench/workbench.ts";
-import { createServer, parseSettings, type Settings } from "@qabas/server";
-import express from "express";
+import { createServer, createWebHandler, parseSettings } from "@qabas/server";
+import type { RunningServer, ServerDependencies, Settings } from "@qabas/server";
 import type { QueryResultRow } from "pg";
 import { pino } from "pino";
 import { findFreePort } from "./free-port.ts";
 import { TestClock } from "./test-clock.ts";
 import { createTestDatabase } from "./test-database.ts";
 
-type ServerOptions = Parameters<typeof createServer>[0];
-
-export interface TestServerOptions extends Partial<Omit<ServerOptions, "settings" | "clock">> {
+export interface TestServerOptions extends Partial<Omit<ServerDependencies, "settings" | "clock">> {
   /** Settings, as environment variables. A `DATABASE_URL` here replaces the server's own temporary database. */
   environment?: Record<string, string | undefined>;
   clock?: TestClock;
@@ -34,7 +32,7 @@ export class TestServer {
   readonly logs: LogEntry[] = [];
   /** The socket.io clients to disconnect in `closeClients`. */
   readonly sockets: { disconnect(): void }[] = [];
-  private runningServer: Awaited<ReturnType<typeof createServer>> | null = null;
+  private runningServer: RunningServer | null = null;
   private readonly secondServers: TestServer[] = [];
 
   constructor(
@@ -72,8 +70,8 @@ export class TestServer {
 
   async start() {
     const { settings, clock, standIns, options } = this;
-    const webHandler = createWorkbench(standIns);
-    if (options.webDirectory) webHandler.use(express.static(options.webDirectory));
+    const webHandler = createWorkbench(standIns, settings.databaseUrl);
+    if (options.webDirectory) webHandler.use(createWebHandler(options.webDirectory));
     const logger = pino({ level: settings.logLevel }, { write: (line) => this.recordLogLine(line) });
     const defaults = { ...standIns.serverServices, logger, webHandler };
     this.runningServer = await createServer({ ...defaults, ...options, settings, clock });

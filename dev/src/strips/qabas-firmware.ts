@@ -37,6 +37,8 @@ function createSession(host: FirmwareHost, topic: string): MqttSession {
   return {
     clientOptions: { clientId: host.serial, keepalive: 60 },
     onConnect() {
+      // Open until now, so that an owner can correct a wrong Wi-Fi password.
+      host.isHotspotOpen = false;
       link.subscribe(`${topic}/command`);
       link.publish(`${topic}/info`, createInfo(host));
       sendReport();
@@ -65,7 +67,6 @@ function createSetupRouter(host: FirmwareHost): Router {
       if (!setup) return;
       host.wifi = setup.wifi;
       host.login = setup.gateway;
-      host.isHotspotOpen = false;
       host.reboot();
     });
 }

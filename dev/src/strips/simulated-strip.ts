@@ -64,7 +64,7 @@ export class SimulatedStrip implements FirmwareHost {
   readonly now: () => number;
   readonly hardware: StripHardware;
   readonly link: MqttLink;
-  readonly firmware: Firmware;
+  firmware: Firmware;
   /** Every switching command that arrived, repeats included. */
   readonly commandLog: CommandLogEntry[] = [];
   readonly faults: Faults = { ...NO_FAULTS };
@@ -116,6 +116,15 @@ export class SimulatedStrip implements FirmwareHost {
     this.isHotspotOpen = false;
     this.reboot();
     return this;
+  }
+
+  /** Forgets the Wi-Fi details and the login, and returns to set-up mode. */
+  eraseSettings(): void {
+    this.close();
+    this.wifi = null;
+    this.login = null;
+    this.isHotspotOpen = true;
+    this.firmware = FIRMWARE_FACTORIES[this.protocol](this);
   }
 
   reboot(): void {

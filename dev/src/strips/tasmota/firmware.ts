@@ -32,6 +32,8 @@ export function createTasmotaFirmware(host: FirmwareHost): Firmware {
   }
 
   function createSession(login: GatewayLogin): MqttSession {
+    // A login that skipped the console stands for a whole set-up, which keeps the hotspot's name.
+    if (settings.MqttUser !== login.username) settings.Hostname = status.hostname;
     Object.assign(settings, toLoginSettings(login), { SSId1: host.wifi?.ssid, Password1: host.wifi?.password });
     const clientId = settings.MqttClient || `DVES_${host.serial.slice(-6)}`;
     const willTopic = getTopic("tele", "LWT");
