@@ -64,3 +64,8 @@ export function useServerTimeMs(intervalMs = DEFAULT_REFRESH_INTERVAL_MS): numbe
 export function hasExpired(deadline: string): boolean {
   return getServerTimeMs() >= Date.parse(deadline) + DEADLINE_GRACE_MS;
 }
+
+/** Whether clocks at `utcOffsetMinutes` read differently from the phone's. */
+export function differsFromPhoneZone(utcOffsetMinutes: number, nowMs: number): boolean {
+  return utcOffsetMinutes !== -new Date(nowMs).getTimezoneOffset();
+}

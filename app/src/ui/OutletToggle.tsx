@@ -6,9 +6,11 @@ import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
-import { colors, radii, sizes, spacing, tones } from "./theme";
+import { colors, radii, spacing, tones } from "./theme";
 
 const KNOB_SIZE = 34;
+/** As tall as a row of two lines, so the rows below do not move when a pending command adds its line. */
+const TARGET_HEIGHT = 70;
 
 interface OutletToggleProps {
   name: string;
@@ -57,7 +59,7 @@ const trackStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  target: { flexDirection: "row", alignItems: "center", gap: spacing.sm, minHeight: sizes.touchTarget },
+  target: { flexDirection: "row", alignItems: "center", gap: spacing.sm, minHeight: TARGET_HEIGHT },
   track: {
     width: 2 * KNOB_SIZE + spacing.xs,
     padding: spacing.xs,

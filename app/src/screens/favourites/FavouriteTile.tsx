@@ -33,9 +33,11 @@ async function saveFavourite(outlet: Outlet, favourite: boolean): Promise<void> 
 }
 
 function describeState(outlet: Outlet, status: StripStatus): string {
-  if (status.kind === "offline") return status.shortText;
-  const detail = status.kind === "stale" ? status.shortText : outlet.state === "on" && formatReading(outlet.watts);
-  return joinDetails(t(`common.state.${outlet.state}`), detail);
+  if (status.kind === "offline") return t("strip.offline");
+  if (status.kind === "stale" && outlet.state !== "unknown") {
+    return t(`home.favourites.lastKnown.${outlet.state}`, { age: status.age });
+  }
+  return joinDetails(t(`common.state.${outlet.state}`), outlet.state === "on" && formatReading(outlet.watts));
 }
 
 export const FavouriteTile = memo(function FavouriteTile(props: FavouriteTileProps): ReactElement | null {

@@ -47,6 +47,7 @@ function StripKey({ strip, width }: { strip: Strip; width: number }): ReactEleme
   const reading = formatReading(strip.watts);
   const color = tones[summary.tone].text;
   const StatusIcon = STATUS_ICONS[status.kind];
+  const hasShortStatus = status.kind === "online";
   const isNarrow = width / fontScale < NARROW_CARD_WIDTH;
   return (
     <RaisedKey
@@ -59,15 +60,15 @@ function StripKey({ strip, width }: { strip: Strip; width: number }): ReactEleme
       onPress={() => navigation.navigate("StripDetail", { stripId: strip.id })}
     >
       {!strip.online && <UnreachableMark />}
-      <Text variant="label" color={color} numberOfLines={strip.online || isNarrow ? 2 : 1}>
+      <Text variant="label" color={color} numberOfLines={hasShortStatus ? 2 : 1}>
         {isolateName(strip.name)}
       </Text>
       <View style={styles.status}>
         <View style={styles.statusIcon}>
           <StatusIcon color={color} size={14} />
         </View>
-        <Text variant="caption" color={color} numberOfLines={strip.online ? 1 : 2} style={styles.statusText}>
-          {strip.online ? status.shortText : status.text}
+        <Text variant="caption" color={color} numberOfLines={hasShortStatus ? 1 : 2} style={styles.statusText}>
+          {status.text}
         </Text>
         {strip.pendingCommands.length > 0 && <Spinner color={color} />}
       </View>

@@ -36,20 +36,23 @@ export const RunEntryRow = memo(function RunEntryRow({ entry }: { entry: RunEntr
     return <ListRow testID="run-entry" title={t("runs.deletedStrip")} {...RESULT_ICONS[entry.result]} />;
 
   const stripName = isolateName(strip.name);
+  const result = t(`runs.results.${entry.result}`, { strip: stripName, action: t(`runs.action.${entry.state}`) });
   const isFailed = isFailedEntry(entry);
   return (
     <ListRow
       testID="run-entry"
       title={isolateName(outlet.name)}
-      subtitle={joinDetails(
-        locationName && isolateName(locationName),
-        // The reason for a failure names the strip itself.
-        !isFailed && stripName,
-        t(`runs.results.${entry.result}`, { strip: stripName, action: t(`runs.action.${entry.state}`) }),
-      )}
+      // The reason for a failure names the strip itself.
+      subtitle={joinDetails(locationName && isolateName(locationName), !isFailed && joinDetails(stripName, result))}
       trailing={(isFailed || entry.result === "protected") && <CurrentState entry={entry} />}
       {...RESULT_ICONS[entry.result]}
-    />
+    >
+      {isFailed && (
+        <Text variant="caption" color={colors.error}>
+          {result}
+        </Text>
+      )}
+    </ListRow>
   );
 });
 

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from "react-native";
 import { useRouteParams } from "../../navigation/routes";
 import { useActivity } from "../../state/activity-store";
-import { useServerTimeMs } from "../../state/server-time";
+import { differsFromPhoneZone, useServerTimeMs } from "../../state/server-time";
 import { useStripDetails } from "../../state/strips-store";
 import { isolateName } from "../../text/bidi";
 import { describeError } from "../../text/error-text";
@@ -29,7 +29,7 @@ export function ActivityScreen(): ReactElement {
   const nowMs = useServerTimeMs();
   // Schedules are set in the strip's zone, so a schedule for 07:00 is listed at 07:00.
   const utcOffsetMinutes = strip?.utcOffsetMinutes;
-  const isInOtherZone = strip && strip.utcOffsetMinutes !== -new Date(nowMs).getTimezoneOffset();
+  const isInOtherZone = strip && differsFromPhoneZone(strip.utcOffsetMinutes, nowMs);
 
   function describeDay(item: ActivityItem): string {
     const date = formatDate(item.occurredAt, nowMs, utcOffsetMinutes);

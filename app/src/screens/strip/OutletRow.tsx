@@ -26,11 +26,7 @@ export interface OutletRowProps {
 export function OutletRow({ strip, outlet, subtitle, isScheduled }: OutletRowProps): ReactElement {
   const { t } = useTranslation();
   const isLive = useIsLive();
-  const detail =
-    describePendingCommand(strip, outlet) ??
-    formatReading(outlet.watts) ??
-    // The line is never empty, so the rows below do not move under the thumb when a command starts or ends.
-    t("strip.outlet.position", { number: outlet.index + 1 });
+  const detail = describePendingCommand(strip, outlet) ?? formatReading(outlet.watts);
   const spokenParts = [
     t("strip.outlet.edit", { name: outlet.name }),
     detail,
@@ -57,9 +53,11 @@ export function OutletRow({ strip, outlet, subtitle, isScheduled }: OutletRowPro
       }
     >
       <View style={styles.details}>
-        <Text variant="caption" color={colors.quiet}>
-          {detail}
-        </Text>
+        {detail !== undefined && (
+          <Text variant="caption" color={colors.quiet}>
+            {detail}
+          </Text>
+        )}
         {outlet.protected && <Badge label={t("strip.outlet.protected")} icon={Shield} />}
         {isScheduled && <Badge label={t("strip.outlet.scheduled")} icon={Clock} />}
       </View>

@@ -50,7 +50,7 @@ function StripDetail({ strip }: { strip: Strip }): ReactElement {
       title={isolateName(strip.name)}
       subtitle={joinDetails(
         locationName && isolateName(locationName),
-        strip.online ? status.text : status.shortText,
+        strip.online ? status.text : t("strip.offline"),
         formatReading(strip.watts),
       )}
       actions={

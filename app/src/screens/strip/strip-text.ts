@@ -5,24 +5,16 @@ import { isolateName } from "../../text/bidi";
 import { formatAge, formatTime, formatWatts } from "../../text/format";
 import { t } from "../../text/i18n";
 
-export interface StripStatus {
-  /** `stale`: the phone has no connection, so `text` is the age of the last known state. */
-  kind: "online" | "offline" | "stale";
-  text: string;
-  /** Fits one line of a tile. */
-  shortText: string;
-}
+/** `stale`: the phone has no connection, and shows the last known state with its age. */
+export type StripStatus = { text: string } & ({ kind: "online" | "offline" } | { kind: "stale"; age: string });
 
 export function useStripStatus({ online, lastSeenAt }: Strip): StripStatus {
   const isLive = useIsLive();
   const nowMs = useServerTimeMs();
-  if (!online) {
-    const text = t("strip.offlineSince", { time: formatTime(lastSeenAt, nowMs) });
-    return { kind: "offline", text, shortText: t("strip.offline") };
-  }
-  if (isLive) return { kind: "online", text: t("strip.online"), shortText: t("strip.online") };
+  if (!online) return { kind: "offline", text: t("strip.offlineSince", { time: formatTime(lastSeenAt, nowMs) }) };
+  if (isLive) return { kind: "online", text: t("strip.online") };
   const age = formatAge(nowMs - Date.parse(lastSeenAt));
-  return { kind: "stale", text: t("strip.updated", { age }), shortText: age };
+  return { kind: "stale", text: t("strip.updated", { age }), age };
 }
 
 /** «تشغيل المنفذ …», to be placed in a sentence. */

@@ -11,19 +11,15 @@ export function applyOutcomes(run: Run, outcomes: ReadonlyMap<string, CommandOut
   return hasChanged ? { ...run, ...summarizeRun(entries), entries } : run;
 }
 
-function getOutcomes(run: Run): Map<string, CommandOutcome> {
-  const outcomes = new Map<string, CommandOutcome>();
-  for (const { cmdId, result } of run.entries) {
-    const hasOutcome = result === "acked" || result === "failed" || result === "timeout";
-    if (cmdId !== null && hasOutcome) outcomes.set(cmdId, result);
-  }
-  return outcomes;
+function keepDecidedEntries(received: Run, known: Run): Run {
+  const entries = received.entries.map((entry, index) => (entry.result === "pending" && known.entries[index]) || entry);
+  return { ...received, ...summarizeRun(entries), entries };
 }
 
 /** Adds `run` to a list that is newest first. A stale copy never makes a decided entry pending again. */
 export function mergeRun(runs: Run[], run: Run): Run[] {
   const known = runs.find(({ id }) => id === run.id);
-  if (known) return runs.map((current) => (current === known ? applyOutcomes(run, getOutcomes(known)) : current));
+  if (known) return runs.map((current) => (current === known ? keepDecidedEntries(run, known) : current));
   return [run, ...runs].sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
 }
 

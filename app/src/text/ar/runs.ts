@@ -15,7 +15,7 @@ export const runs = {
     failed: "رفض المشترك «{{strip}}» {{action}}",
     timeout: "انتهت المهلة: لم يؤكد المشترك «{{strip}}» {{action}}",
     offline: "تم التخطي: المشترك «{{strip}}» غير متصل",
-    protected: "محمي، بقي على حاله",
+    protected: "محمي",
   },
   request: {
     sending: "جارٍ الإرسال…",
