@@ -1,7 +1,6 @@
 import type { Strip } from "@qabas/contract";
 import Pencil from "lucide-react-native/icons/pencil";
 import PowerOff from "lucide-react-native/icons/power-off";
-import Unplug from "lucide-react-native/icons/unplug";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,30 +12,18 @@ import { useStrip } from "../../state/strips-store";
 import { isolateName } from "../../text/bidi";
 import { joinDetails } from "../../text/format";
 import { Button } from "../../ui/Button";
-import { EmptyState } from "../../ui/EmptyState";
 import { IconKey } from "../../ui/IconKey";
 import { Notice } from "../../ui/Notice";
 import { Screen } from "../../ui/Screen";
+import { MissingStripScreen } from "./MissingStripScreen";
 import { OutletRow } from "./OutletRow";
 import { formatReading, useStripStatus } from "./strip-text";
 import { StripLinks } from "./StripLinks";
 import { StripNotes } from "./StripNotes";
 
 export function StripDetailScreen(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const strip = useStrip(useRouteParams<"StripDetail">().stripId);
-  if (strip) return <StripDetail strip={strip} />;
-  return (
-    <Screen title={t("strip.fallbackTitle")}>
-      <EmptyState
-        icon={Unplug}
-        title={t("strip.missing.title")}
-        message={t("strip.missing.message")}
-        action={{ label: t("strip.showAll"), tone: "primary", onPress: navigation.popToTop }}
-      />
-    </Screen>
-  );
+  return strip ? <StripDetail strip={strip} /> : <MissingStripScreen />;
 }
 
 function StripDetail({ strip }: { strip: Strip }): ReactElement {

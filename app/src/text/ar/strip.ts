@@ -17,7 +17,6 @@ export const strip = {
   links: { Consumption: "الاستهلاك", Schedules: "الجداول", StripAlerts: "التنبيهات", Activity: "السجل" },
   wholeStripMeter: "يقيس هذا المشترك استهلاكه الكلي فقط، لا استهلاك كل منفذ.",
   unencrypted: "اتصال هذا المشترك غير مشفّر، فقد يطّلع عليه أو يعبث به من يعترضه في الشبكة.",
-  timeZone: "المنطقة الزمنية للمشترك: {{zone}}. الساعة هناك الآن {{time}}.",
   outlet: {
     edit: "تعديل المنفذ {{name}}",
     protected: "محمي",
