@@ -30,10 +30,10 @@ export async function deleteAccount(input: AccountDeletion): Promise<void> {
   try {
     await accountApi.deleteAccount(token, input);
   } catch (error) {
-    if (hasErrorCode(error, "unauthorized")) clearSession(token, { hasExpired: true });
+    if (hasErrorCode(error, "unauthorized")) clearSession(token, { endReason: "expired" });
     throw error;
   }
   clearSession(token);
-  // The socket may already have reported the deletion as an expired session.
-  useSessionStore.setState({ hasExpired: false });
+  // Set separately, because the socket may already have cleared the session as expired.
+  useSessionStore.setState({ endReason: "accountDeleted" });
 }

@@ -13,8 +13,8 @@ interface SessionState {
   status: "restoring" | "signedOut" | "signedIn";
   token: string | null;
   user: User | null;
-  /** Whether the server ended the last session, rather than the user on this phone. */
-  hasExpired: boolean;
+  /** Why the last session ended, unless the user simply signed out. */
+  endReason: "expired" | "accountDeleted" | null;
   /** Signed out on this phone, but still valid on the server, together with their push tokens. */
   unrevokedTokens: string[];
 }
@@ -26,7 +26,7 @@ export const useSessionStore = create<SessionState>(() => ({
   status: "restoring",
   token: null,
   user: null,
-  hasExpired: false,
+  endReason: null,
   unrevokedTokens: [],
 }));
 
@@ -61,18 +61,18 @@ async function revokeToken(token: string): Promise<void> {
 }
 
 export function startSession({ token, user }: Session): void {
-  setCredentials({ token, onRejected: () => clearSession(token, { hasExpired: true }) });
-  updateState({ status: "signedIn", token, user, hasExpired: false });
+  setCredentials({ token, onRejected: () => clearSession(token, { endReason: "expired" }) });
+  updateState({ status: "signedIn", token, user, endReason: null });
 }
 
 /** Removes the session of `token` and its account's data from this phone, without telling the server. */
 export function clearSession(
   token: string | null,
-  update: Partial<Pick<SessionState, "hasExpired" | "unrevokedTokens">> = {},
+  update: Partial<Pick<SessionState, "endReason" | "unrevokedTokens">> = {},
 ): void {
   if (useSessionStore.getState().token !== token) return;
   setCredentials(null);
-  updateState({ status: "signedOut", token: null, user: null, hasExpired: false, ...update });
+  updateState({ status: "signedOut", token: null, user: null, endReason: null, ...update });
   void clearCache();
 }
 

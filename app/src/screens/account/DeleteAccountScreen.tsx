@@ -17,7 +17,6 @@ import { Notice } from "../../ui/Notice";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { colors, spacing } from "../../ui/theme";
-import { showToast } from "../../ui/toast";
 import { describePasswordFailure } from "./credential-inputs";
 
 const schemaWithPassword = accountDeletionSchema.extend({ password: currentPasswordSchema });
@@ -41,9 +40,7 @@ export function DeleteAccountScreen(): ReactElement | null {
         message: t("account.deletion.confirmMessage"),
         confirmLabel: t("common.delete"),
       });
-      if (!isConfirmed) return;
-      await deleteAccount(input);
-      showToast({ kind: "success", message: t("account.deletion.deleted") });
+      if (isConfirmed) await deleteAccount(input);
     },
     describeFailure: (error) => describePasswordFailure(error, "password"),
   });

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Circle, Defs, RadialGradient, Stop } from "react-native-svg";
 import { Logo } from "../../ui/Logo";
 import { Text } from "../../ui/Text";
@@ -8,11 +8,15 @@ import { colors, spacing } from "../../ui/theme";
 
 const LOGO_SIZE = 88;
 const GLOW_SIZE = 180;
+/** A window taller than this has room to centre the sign-in form. */
+const FULL_FORM_HEIGHT = 860;
 
 export function BrandHeader(): ReactElement {
   const { t } = useTranslation();
+  // From the window, not the content, so that fields stay still when a message or a provider appears.
+  const marginTop = Math.max(0, (useWindowDimensions().height - FULL_FORM_HEIGHT) / 2);
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, { marginTop }]}>
       <View aria-hidden style={styles.mark}>
         <Svg width={GLOW_SIZE} height={GLOW_SIZE} style={styles.glow}>
           <Defs>

@@ -22,7 +22,7 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const capabilities = useCapabilities();
-  const hasExpired = useSessionStore((session) => session.hasExpired);
+  const endReason = useSessionStore((session) => session.endReason);
   const passwordInput = useRef<TextInput>(null);
   const form = useEditorForm({
     schema: signInInputSchema,
@@ -38,7 +38,8 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen>
       <BrandHeader />
-      {hasExpired && <Notice kind="warning" message={t("errors.unauthorized")} />}
+      {endReason === "expired" && <Notice kind="warning" message={t("errors.unauthorized")} />}
+      {endReason === "accountDeleted" && <Notice kind="success" message={t("account.deletion.deleted")} />}
       <form.AppField name="email">
         {(field) => (
           <field.TextField
