@@ -1,22 +1,16 @@
 import { LIMITS } from "@qabas/contract";
-import { TokenBucket } from "limiter";
+import type { TokenBucket } from "limiter";
 import { LRUCache } from "lru-cache";
+import { createFullBucket } from "../gateway/token-bucket.ts";
 import { ApiError } from "./api-error.ts";
 import type { AuthenticateToken, Caller } from "./caller.ts";
 
-function createFullBucket(): TokenBucket {
-  const bucket = new TokenBucket({
-    bucketSize: LIMITS.rateBurst,
-    tokensPerInterval: LIMITS.requestsPerSecond,
-    interval: "second",
-  });
-  bucket.content = bucket.bucketSize;
-  return bucket;
-}
-
 /** The checks that HTTP requests and socket events share: database, session and the account's request rate. */
 export class AccessGuard {
-  private readonly bucketsByUserId = new LRUCache<string, TokenBucket>({ max: 50_000, memoMethod: createFullBucket });
+  private readonly bucketsByUserId = new LRUCache<string, TokenBucket>({
+    max: 50_000,
+    memoMethod: () => createFullBucket(LIMITS.requestsPerSecond, LIMITS.rateBurst),
+  });
 
   constructor(
     private readonly authenticateToken: AuthenticateToken,

@@ -1,18 +1,9 @@
 import type { ServerContext } from "../context.ts";
 import { createBatcher } from "../db/batcher.ts";
-import type { StripReport } from "../gateway/types.ts";
+import { mergeReports } from "../gateway/merge-reports.ts";
 import type { Link } from "../links/link.ts";
 import type { MessageHandler, StripMessage } from "../links/strip-message.ts";
 import { getLogin, type PairingModel, type PairingRow } from "./pairing-model.ts";
-
-function mergeReports(earlier: StripReport, later: StripReport): StripReport {
-  const outlets = new Map(earlier.outlets.map((outlet) => [outlet.index, outlet]));
-  for (const { index, on, watts } of later.outlets) {
-    const previous = outlets.get(index);
-    outlets.set(index, { index, on: on ?? previous?.on, watts: watts ?? (on === false ? 0 : previous?.watts) });
-  }
-  return { outlets: [...outlets.values()], totalWatts: later.totalWatts ?? earlier.totalWatts };
-}
 
 /** A strip that has connected with a pairing's login. Keeps what it states on the pairing, for the claim. */
 export class PairingSession implements MessageHandler {
