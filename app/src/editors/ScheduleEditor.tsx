@@ -1,0 +1,101 @@
+import { scheduleInputSchema, WEEKDAYS, type Schedule, type ScheduleInput } from "@qabas/contract";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useAppNavigation, useRouteParams } from "../navigation/routes";
+import { TimeZoneNotice } from "../screens/schedules/TimeZoneNotice";
+import { MissingStripScreen } from "../screens/strip/MissingStripScreen";
+import { createSchedule, deleteSchedule, editSchedule, getSchedule } from "../state/schedules-store";
+import { useStripDetails, type StripDetails } from "../state/strips-store";
+import { isolateName } from "../text/bidi";
+import { describeSchedule } from "../text/schedule-text";
+import { Screen } from "../ui/Screen";
+import { FieldFrame } from "./components/FieldFrame";
+import { useEditorForm } from "./components/use-editor-form";
+import { ACTION_CHOICES, getOutletChoices, WEEKDAY_CHOICES } from "./schedule/choices";
+import { ProtectedOutletsNotice } from "./schedule/ProtectedOutletsNotice";
+import { describeSaveFailure } from "./schedule/save-failure";
+import { TimePicker } from "./schedule/TimePicker";
+
+const NEW_SCHEDULE: ScheduleInput = {
+  outletIndexes: [],
+  action: "on",
+  time: "07:00",
+  days: [...WEEKDAYS],
+  enabled: true,
+};
+
+export function ScheduleEditor(): ReactElement {
+  const { stripId, scheduleId } = useRouteParams<"ScheduleEditor">();
+  const strip = useStripDetails(stripId);
+  // Read once, so that a change on another phone does not replace what is being edited.
+  const [schedule] = useState(() => (scheduleId === undefined ? undefined : getSchedule(stripId, scheduleId)));
+  return strip ? <ScheduleForm strip={strip} schedule={schedule} /> : <MissingStripScreen />;
+}
+
+function ScheduleForm({ strip, schedule }: { strip: StripDetails; schedule: Schedule | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const form = useEditorForm({
+    schema: scheduleInputSchema,
+    defaultValues: schedule ? scheduleInputSchema.parse(schedule) : NEW_SCHEDULE,
+    async onSave(input) {
+      await (schedule ? editSchedule(schedule, input) : createSchedule(strip.id, input));
+      navigation.goBack();
+    },
+    describeFailure: (error) => ({ message: describeSaveFailure(error, strip) }),
+  });
+
+  return (
+    <form.AppForm>
+      <form.DiscardGuard />
+      <Screen
+        title={t(schedule ? "schedules.editor.editTitle" : "schedules.editor.newTitle")}
+        subtitle={isolateName(strip.name)}
+        footer={<form.SaveButton />}
+      >
+        <TimeZoneNotice strip={strip} />
+        <form.AppField name="time">
+          {({ state, handleChange }) => (
+            <FieldFrame label={t("schedules.editor.time")} error={state.meta.errors[0]}>
+              <TimePicker label={t("schedules.editor.time")} value={state.value} onChange={handleChange} />
+            </FieldFrame>
+          )}
+        </form.AppField>
+        <form.AppField name="action">
+          {(field) => <field.SegmentedField label={t("schedules.editor.action")} options={ACTION_CHOICES} />}
+        </form.AppField>
+        <form.AppField name="outletIndexes">
+          {(field) => (
+            <field.MultiChoiceField
+              label={t("schedules.editor.outlets")}
+              options={getOutletChoices(strip)}
+              columnCount={2}
+            />
+          )}
+        </form.AppField>
+        <form.Subscribe selector={(state) => state.values}>
+          {(values) => <ProtectedOutletsNotice strip={strip} {...values} />}
+        </form.Subscribe>
+        <form.AppField name="days">
+          {(field) => (
+            <field.MultiChoiceField label={t("schedules.editor.days")} options={WEEKDAY_CHOICES} columnCount={4} />
+          )}
+        </form.AppField>
+        <form.AppField name="enabled">
+          {(field) => <field.SwitchField label={t("schedules.editor.enabled")} />}
+        </form.AppField>
+        {schedule && (
+          <form.DeleteButton
+            label={t("schedules.editor.delete")}
+            confirmation={{
+              title: t("schedules.editor.deleteTitle"),
+              message: describeSchedule(schedule, strip.outlets),
+            }}
+            onDelete={() => deleteSchedule(schedule)}
+            onDeleted={navigation.goBack}
+          />
+        )}
+      </Screen>
+    </form.AppForm>
+  );
+}

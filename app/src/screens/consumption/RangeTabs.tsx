@@ -1,0 +1,43 @@
+import { ENERGY_RANGES, type EnergyRange } from "@qabas/contract";
+import {
+  createMaterialTopTabNavigator,
+  type MaterialTopTabNavigationOptions,
+} from "@react-navigation/material-top-tabs";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+import type { StripDetails } from "../../state/strips-store";
+import { colors, tones, typography } from "../../ui/theme";
+import { RangeReport } from "./RangeReport";
+
+const Tab = createMaterialTopTabNavigator<Record<EnergyRange, undefined>>();
+
+// The browser's pager lands on the wrong tab in a right-to-left layout.
+const hasNativePager = Platform.OS !== "web";
+
+const TAB_OPTIONS: MaterialTopTabNavigationOptions = {
+  lazy: true,
+  swipeEnabled: hasNativePager,
+  animationEnabled: hasNativePager,
+  tabBarActiveTintColor: colors.bright,
+  tabBarInactiveTintColor: colors.quiet,
+  tabBarLabelStyle: typography.label,
+  tabBarPressColor: colors.surfacePressed,
+  tabBarPressOpacity: 0.6,
+  tabBarIndicatorStyle: { height: 3, backgroundColor: tones.on.face },
+  tabBarStyle: { backgroundColor: colors.page, borderBottomWidth: 1, borderBottomColor: colors.divider, elevation: 0 },
+};
+
+/** `outletIndex: null` is the whole strip. */
+export function RangeTabs({ strip, outletIndex }: { strip: StripDetails; outletIndex: number | null }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator backBehavior="none" screenOptions={TAB_OPTIONS}>
+      {ENERGY_RANGES.map((range) => (
+        <Tab.Screen key={range} name={range} options={{ tabBarLabel: t(`energy.ranges.${range}`) }}>
+          {() => <RangeReport strip={strip} query={{ range, outlet: outletIndex }} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}

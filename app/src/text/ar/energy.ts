@@ -1,0 +1,18 @@
+export const energy = {
+  title: "الاستهلاك",
+  source: "المشترك أو المنفذ",
+  wholeStrip: "المشترك كله",
+  wholeStripOnly: "يقيس هذا المشترك استهلاكه كله معًا، لا كل منفذ وحده.",
+  notSupportedHint: "لا يحتوي هذا المشترك على عدّاد للطاقة.",
+  ranges: { day: "اليوم", week: "الأسبوع", month: "الشهر" },
+  total: "الإجمالي",
+  average: "متوسط القدرة",
+  peak: "أعلى قدرة",
+  dateRange: "من {{first}} إلى {{last}}",
+  hourlyChart: { title: "متوسط القدرة في كل ساعة", highest: "أعلى ساعة: {{period}} · {{value}}" },
+  dailyChart: { title: "الاستهلاك في كل يوم", highest: "أعلى يوم: {{period}} · {{value}}" },
+  chartLabel: "رسم بياني: {{title}}",
+  shortWeekdays: ["أحد", "اثنين", "ثلاثاء", "أربعاء", "خميس", "جمعة", "سبت"],
+  gapHint: "ينقطع الخط حيث لم تصل قراءات من المشترك.",
+  empty: { title: "لا توجد قراءات في هذه الفترة", message: "تظهر القراءات هنا خلال دقيقة من اتصال المشترك." },
+} as const;
