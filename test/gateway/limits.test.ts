@@ -3,7 +3,7 @@ import { LIMITS } from "@qabas/contract";
 import fc from "fast-check";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { encodeConnect, encodePublish, openSocket, openSubscribedSocket, PING_PACKET } from "./raw-socket.ts";
-import { connectSubscribedClient, startTestGateway } from "./test-gateway.ts";
+import { connectSubscribedClient, startTestGateway, type TestStrip } from "./test-gateway.ts";
 
 describe("packet size", () => {
   test("a header that declares 64 MB is refused before any login", async () => {
@@ -91,17 +91,36 @@ describe("a faulty strip", () => {
     return { gateway, faultyStrip: gateway.addStrip(), expectHealthyStripServed };
   }
 
+  async function floodUntilReset(strip: TestStrip, packet: Buffer) {
+    const { socket } = await openSubscribedSocket(strip);
+    const burst = Buffer.alloc(packet.length * Math.ceil(65_536 / packet.length), packet);
+    while (socket.writable) await new Promise((resolve) => socket.write(burst, resolve));
+  }
+
   test.each([
     ["pings", PING_PACKET],
     ["small messages", encodePublish("noise", "x")],
     ["large messages", encodePublish("noise", "x".repeat(16_000))],
   ])("is reset when it floods with %s", async (_description, packet) => {
     const { gateway, faultyStrip, expectHealthyStripServed } = await startWithHealthyStrip();
-    const { socket } = await openSubscribedSocket(faultyStrip);
-    const burst = Buffer.alloc(packet.length * Math.ceil(65_536 / packet.length), packet);
-    while (socket.writable) await new Promise((resolve) => socket.write(burst, resolve));
+    await floodUntilReset(faultyStrip, packet);
     expect(gateway.logLines).toMatchObject([{ reason: "packet rate limit exceeded" }]);
     await expectHealthyStripServed();
+  });
+
+  test("waits for its next CONNACK after a flood", async () => {
+    const strip = (await startTestGateway()).addStrip();
+    const startedAt = performance.now();
+    await floodUntilReset(strip, PING_PACKET);
+    await connectSubscribedClient(strip);
+    expect(performance.now() - startedAt).toBeGreaterThanOrEqual(2000);
+  });
+
+  test("is refused a 33rd subscription, and a filter over 256 characters", async () => {
+    const { client } = await connectSubscribedClient((await startTestGateway()).addStrip());
+    await expect(client.subscribeAsync("x".repeat(257))).rejects.toThrow("Subscribe error");
+    await client.subscribeAsync(Array.from({ length: 31 }, (_, index) => `topic/${index}`));
+    await expect(client.subscribeAsync("topic/extra")).rejects.toThrow("Subscribe error");
   });
 
   test("is reset when it stops reading", async () => {

@@ -1,4 +1,5 @@
 import type { Socket } from "node:net";
+import { setTimeout } from "node:timers/promises";
 import { TLSSocket } from "node:tls";
 import { Aedes, type AuthenticateError, type Client } from "aedes";
 import type { Logger } from "pino";
@@ -9,6 +10,8 @@ import { MqttSocket } from "./mqtt-socket.ts";
 import type { GatewayHandlers, StripLogin } from "./types.ts";
 
 const CONNACK_CODES = { serverUnavailable: 3, badLogin: 4, notAuthorized: 5 };
+// Each connection starts with a full burst, so a strip that floods and reconnects at once could occupy a core.
+const FLOOD_COOLDOWN_MS = 2000;
 
 interface BrokerOptions {
   clock: Clock;
@@ -40,9 +43,12 @@ export async function startBroker(options: BrokerOptions, handlers: GatewayHandl
   const connectionContext = { clock, logger, handlers };
   const peers = new Map<Client | null, Peer>();
   const peersByUsername = new Map<string, Peer>();
+  const cooldownsByUsername = new Map<string, Promise<unknown>>();
 
   async function checkLogin(client: Client, username?: string, password?: string): Promise<AuthenticateError | null> {
-    const login = username && password ? await handlers.authenticate(username, password) : null;
+    if (!username || !password) return createRefusal("badLogin");
+    await cooldownsByUsername.get(username);
+    const login = await handlers.authenticate(username, password);
     if (!login) return createRefusal("badLogin");
     if (login.encrypted && hasTlsListener && !(client.conn instanceof TLSSocket)) return createRefusal("notAuthorized");
     const peer = peers.get(client);
@@ -50,8 +56,18 @@ export async function startBroker(options: BrokerOptions, handlers: GatewayHandl
     return null;
   }
 
+  function startCooldown(username: string): void {
+    const cooldown = setTimeout(FLOOD_COOLDOWN_MS, null, { ref: false }).then(() =>
+      cooldownsByUsername.delete(username),
+    );
+    cooldownsByUsername.set(username, cooldown);
+  }
+
   function closePeer(peer: Peer): void {
-    if (peer.login && peersByUsername.get(peer.login.username) === peer) peersByUsername.delete(peer.login.username);
+    if (peer.login && peersByUsername.get(peer.login.username) === peer) {
+      peersByUsername.delete(peer.login.username);
+      if (peer.socket.hasFlooded) startCooldown(peer.login.username);
+    }
     peer.socket.reset();
     peer.connection?.handleClose();
   }

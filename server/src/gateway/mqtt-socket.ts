@@ -16,6 +16,7 @@ const REPLY_PACKETS_PER_PUBLISH = 20;
 /** The byte level of one connection: the limits that Aedes lacks, direct writes, and the TCP reset. */
 export class MqttSocket {
   lastReceivedAt: number;
+  hasFlooded = false;
   private readonly scanner = new PacketScanner();
   private readonly floodBucket = createFullBucket(FLOOD_PACKETS_PER_SECOND, FLOOD_BURST_PACKETS);
   private readonly stream: Socket;
@@ -69,7 +70,9 @@ export class MqttSocket {
     const packetCount = this.scanner.countPackets(chunk);
     if (packetCount === null) return this.abort("packet size limit exceeded");
     const cost = packetCount + chunk.length / BYTES_COUNTED_AS_ONE_PACKET;
-    if (!this.floodBucket.tryRemoveTokens(cost)) this.abort("packet rate limit exceeded");
+    if (this.floodBucket.tryRemoveTokens(cost)) return;
+    this.hasFlooded = true;
+    this.abort("packet rate limit exceeded");
   }
 
   private abort(reason: string): void {

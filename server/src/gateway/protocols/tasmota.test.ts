@@ -131,11 +131,15 @@ describe("confirmation", () => {
     expect(translate(name, message)?.ack).toBeUndefined();
   });
 
-  test("an error that quotes the command refuses it", () => {
+  test.each([
+    // The firmware omits the number 1.
+    ["POWER ON", 0],
+    ["POWER2 ON", 1],
+    ["POWER0 ON", null],
+  ])("an error that quotes %s refuses that command", (Input, outlet) => {
     const { sendCommand, translate } = createIdentifiedStrip();
-    sendCommand("on", 0, true);
-    // The firmware omits the number 1 from `Input`.
-    expect(translate("RESULT", { Command: "Error", Input: "POWER ON" })?.ack).toEqual({ cmdId: "on", ok: false });
+    sendCommand("on", outlet, true);
+    expect(translate("RESULT", { Command: "Error", Input })?.ack).toEqual({ cmdId: "on", ok: false });
   });
 
   test("a command whose write was skipped is not confirmed", () => {

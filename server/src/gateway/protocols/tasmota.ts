@@ -148,9 +148,13 @@ export class TasmotaTranslator implements Translator {
 
   /** Only firmware 14.3 and later says, in `Input`, which command it refused. */
   private translateError(input: unknown): Translation | null {
-    const [name = "", value] = typeof input === "string" ? input.toUpperCase().split(" ") : [];
-    const [state] = readRelayStates({ [name]: value });
-    const cmdId = state && this.matchCommand(state);
+    const match = typeof input === "string" ? /^POWER(\d)? (ON|OFF)$/.exec(input) : null;
+    if (!match || !this.info) return null;
+    const [, relayNumber = "1", value] = match;
+    const outlet = relayNumber === "0" ? null : Number(relayNumber) - 1;
+    const [cmdId] = listOutletIndexes(outlet, this.info.outletCount).map((index) =>
+      this.matchCommand({ index, on: value === "ON" }),
+    );
     return cmdId === undefined ? null : this.progress.refuseCommand(cmdId);
   }
 
