@@ -3,6 +3,7 @@ import type { StripLabels } from "./strip-labels.ts";
 export type StripName = Pick<StripLabels, "name" | "locationName">;
 type PluralForms = Partial<Record<Intl.LDMLPluralRule, string>> & { other: string };
 
+const DIRECTION_CONTROL = /[\u202a-\u202e\u2066-\u2069]/g;
 const pluralRules = new Intl.PluralRules("ar");
 
 /** Picks the Arabic plural form for `count`, and replaces `#` with it. */
@@ -12,7 +13,7 @@ export function formatPlural(count: number, forms: PluralForms): string {
 
 /** The isolate keeps a Latin name such as "TV 2" in order inside an Arabic sentence. */
 function isolateName(name: string): string {
-  return `\u2068${name}\u2069`;
+  return `\u2068${name.replace(DIRECTION_CONTROL, "")}\u2069`;
 }
 
 export function isolateValue(value: string): string {

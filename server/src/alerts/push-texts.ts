@@ -1,6 +1,5 @@
 import type { PushMessage } from "@qabas/contract";
 import type { AlertText } from "./alert-texts.ts";
-import type { Group } from "./group-by-key.ts";
 import { formatPlural, formatStripName, type StripName } from "./phrases.ts";
 
 const LISTED_COUNT = 3;
@@ -32,7 +31,7 @@ function summarizeAlerts(alerts: PushedAlert[]): Pick<PushMessage, "title" | "bo
 }
 
 /** The content of one push for alerts of the same account and rule type. */
-export function describePush(alerts: Group<PushedAlert>): Omit<PushMessage, "id"> {
+export function describePush(alerts: [PushedAlert, ...PushedAlert[]]): Omit<PushMessage, "id"> {
   const [{ ruleType, title, body, stripId }] = alerts;
   if (alerts.length === 1) return { title, body, stripId };
   const summary = ruleType === "offline" ? summarizeOutages(alerts) : summarizeAlerts(alerts);

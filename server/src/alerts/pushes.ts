@@ -1,5 +1,5 @@
 import { queryRows } from "../db/query.ts";
-import { groupByKey } from "./group-by-key.ts";
+import { groupBy } from "../group-by.ts";
 import type { AlertContext } from "./models.ts";
 import { describePush, type PushedAlert } from "./push-texts.ts";
 import type { RelayQueue } from "./relay-queue.ts";
@@ -26,7 +26,7 @@ export async function sendDuePushes(
   const alerts = await queryRows<PushedAlert & { id: string; userId: string }>(database, CLAIM_DUE_PUSHES_SQL, [
     new Date(clock.now()),
   ]);
-  for (const group of groupByKey(alerts, (alert) => `${alert.userId}/${alert.ruleType}`)) {
+  for (const group of groupBy(alerts, (alert) => `${alert.userId}/${alert.ruleType}`).values()) {
     const [{ id, userId }] = group;
     const message = { id, ...describePush(group) };
     live.sendPush(userId, message);

@@ -1,3 +1,4 @@
+import type { FiringResult } from "@qabas/contract";
 import type { Transaction } from "sequelize";
 import { queryRows } from "../../db/query.ts";
 import type { RunService } from "../../runs/run-service.ts";
@@ -10,10 +11,12 @@ import { PUSH_DELAYS } from "../timings.ts";
 
 const BATCH_SIZE = 2000;
 
-interface Firing extends FiringOutcome {
+interface Firing extends Omit<FiringOutcome, "result"> {
   runId: string;
   userId: string;
   stripId: string;
+  dueAt: Date;
+  result: FiringResult;
 }
 
 // SKIP LOCKED leaves out rows that another process has claimed, and any strip or account that is being deleted.
@@ -31,13 +34,23 @@ const CLAIM_FIRINGS_SQL = `
   RETURNING id AS "runId", user_id AS "userId", strip_id AS "stripId", kind, name, action,
     outlet_indexes AS "outletIndexes", due_at AS "dueAt", result`;
 
-/** Keeps the outlets that switched in a success, and those that did not in a failure. A late firing has no run. */
-async function narrowOutlets(runs: RunService, firing: Firing): Promise<Firing> {
+/** The outlets that switched in a success, or that should have and did not in a failure. */
+async function findReportedOutlets(runs: RunService, firing: Firing, strip: StripLabels): Promise<number[]> {
   const run = await runs.findRun(firing.userId, firing.runId);
-  const outletIndexes = (run?.entries ?? [])
+  // A late firing has no run, and would have skipped protected outlets.
+  if (!run) return firing.outletIndexes.filter((index) => firing.action === "on" || !strip.outlets[index]?.protected);
+  return run.entries
     .filter(({ result }) => result !== "protected" && (firing.result === "ok" || result !== "acked"))
     .map((entry) => entry.outletIndex);
-  return outletIndexes.length > 0 ? { ...firing, outletIndexes } : firing;
+}
+
+async function buildAlert(runs: RunService, firing: Firing, strip: StripLabels): Promise<Alert | null> {
+  const { result, dueAt } = firing;
+  if (result === "protected") return null;
+  const outletIndexes = await findReportedOutlets(runs, firing, strip);
+  if (outletIndexes.length === 0) return null;
+  const text = describeFiring(strip, { ...firing, result, outletIndexes });
+  return { strip, text, pushDueAt: dueAt.getTime() + PUSH_DELAYS.scheduleMs };
 }
 
 /** Consumes the schedule and timer firings that have ended. */
@@ -46,20 +59,10 @@ export async function claimFiringAlerts(
   runs: RunService,
   transaction: Transaction,
 ): Promise<Alert[]> {
-  const firings = await queryRows<Firing | { result: "protected" }>(
-    context.database,
-    CLAIM_FIRINGS_SQL,
-    [BATCH_SIZE],
-    transaction,
-  );
-  const attemptedFirings = firings.filter((firing) => firing.result !== "protected");
-  const matches = await matchRules(context, "schedule", attemptedFirings, transaction);
-  const reportedFirings = await Promise.all(
-    matches.filter(({ rule }) => rule.enabled).map(({ event }) => narrowOutlets(runs, event)),
-  );
-  return (await attachStrips(context.database, reportedFirings, transaction)).map(({ event, strip }) => ({
-    strip,
-    text: describeFiring(strip, event),
-    pushDueAt: event.dueAt.getTime() + PUSH_DELAYS.scheduleMs,
-  }));
+  const firings = await queryRows<Firing>(context.database, CLAIM_FIRINGS_SQL, [BATCH_SIZE], transaction);
+  const matches = await matchRules(context, "schedule", firings, transaction);
+  const reportedFirings = matches.filter(({ rule }) => rule.enabled).map(({ event }) => event);
+  const stripFirings = await attachStrips(context.database, reportedFirings, transaction);
+  const alerts = await Promise.all(stripFirings.map(({ event, strip }) => buildAlert(runs, event, strip)));
+  return alerts.filter((alert) => alert !== null);
 }

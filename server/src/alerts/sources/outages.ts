@@ -53,18 +53,19 @@ async function claimOutageAlerts(context: AlertContext, transaction: Transaction
  * so after a start or a failed run every strip gets `offlineAfterMs` to report again.
  */
 export function createOutageJob(context: AlertContext): () => Promise<void> {
-  let availableSince: number | null = context.clock.now();
+  let availableSince = context.clock.now();
 
   return async () => {
     try {
       // Opening the transaction also probes the database during the grace period.
       await raiseAlerts(context, async (transaction) => {
-        availableSince ??= context.clock.now();
-        const isInGracePeriod = context.clock.now() - availableSince <= TIMINGS.offlineAfterMs;
+        const now = context.clock.now();
+        availableSince = Math.min(availableSince, now);
+        const isInGracePeriod = now - availableSince <= TIMINGS.offlineAfterMs;
         return isInGracePeriod ? [] : claimOutageAlerts(context, transaction);
       });
     } catch (error) {
-      availableSince = null;
+      availableSince = Infinity;
       throw error;
     }
   };

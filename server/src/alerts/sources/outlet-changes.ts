@@ -1,7 +1,7 @@
 import type { OutletChangedEvent } from "../../events.ts";
+import { groupBy } from "../../group-by.ts";
 import { describeOutletChange, describeProtectedOutletsOff } from "../alert-texts.ts";
 import { EventBuffer } from "../event-buffer.ts";
-import { groupByKey } from "../group-by-key.ts";
 import { raiseAlerts, type Alert } from "../history.ts";
 import type { AlertContext } from "../models.ts";
 import { matchRules } from "../rules.ts";
@@ -23,11 +23,11 @@ function isProtectedOutletOff({ event, strip }: OutletChange): boolean {
 
 /** Outlets of one strip that changed in the same way share an alert. */
 function buildAlerts(changes: OutletChange[]): Alert[] {
-  const groups = groupByKey(changes, (change) => {
+  const groups = groupBy(changes, (change) => {
     const { stripId, state, cause } = change.event;
     return [stripId, state, cause, isProtectedOutletOff(change)].join();
   });
-  return groups.map((group) => {
+  return [...groups.values()].map((group) => {
     const [{ event, strip }] = group;
     const outletIndexes = group.map((change) => change.event.outletIndex);
     const text = isProtectedOutletOff(group[0])
