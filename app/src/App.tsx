@@ -15,8 +15,10 @@ import { startPush } from "./state/push";
 import { restoreSession, useSessionStore } from "./state/session-store";
 import { startSync } from "./state/sync";
 import { AppFrame } from "./ui/AppFrame";
+import { answerConfirmation } from "./ui/confirm";
 import { ConnectionBanner } from "./ui/ConnectionBanner";
 import { colors, fonts } from "./ui/theme";
+import { dismissAllToasts } from "./ui/toast";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -49,9 +51,16 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
   );
 }
 
+/** Toasts and dialogs hold an account's names, which the next user of the phone must not see. */
+function dismissOverlays(): void {
+  dismissAllToasts();
+  answerConfirmation(false);
+}
+
 function SignedInApp(): ReactElement {
   useEffect(() => startSync(), []);
   useEffect(() => startPush(), []);
+  useEffect(() => dismissOverlays, []);
   return (
     <>
       <ConnectionBanner />

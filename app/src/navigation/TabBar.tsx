@@ -126,5 +126,5 @@ const styles = StyleSheet.create({
   },
   title: { fontSize: 12 },
   selectedTitle: { fontFamily: fonts.bold },
-  badge: { position: "absolute", top: 3, start: "54%" },
+  badge: { position: "absolute", top: 4, start: "50%", marginStart: 7 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { IconComponent } from "./icons";
 import { useFontScale } from "./metrics";
 import { RaisedKey } from "./RaisedKey";
@@ -8,6 +8,7 @@ import { Text } from "./Text";
 import { sizes, spacing, tones, type Tone } from "./theme";
 
 const BUTTON_HEIGHT = 54;
+const ICON_SIZE = 20;
 
 export interface ButtonProps {
   label: string;
@@ -24,38 +25,56 @@ export interface ButtonProps {
 }
 
 export function Button({ label, icon: Icon, isCompact, isDisabled, isBusy, ...props }: ButtonProps): ReactElement {
-  const fontScale = useFontScale();
+  const height = (isCompact ? sizes.touchTarget : BUTTON_HEIGHT) * useFontScale();
   const tone = isDisabled ? "unavailable" : (props.tone ?? "primary");
   const color = tones[tone].text;
-  return (
+  const raisedKey = (
     <RaisedKey
-      // An automatic width is measured once, on mount.
-      key={isCompact ? `${label} ${fontScale}` : undefined}
       label={props.accessibilityLabel ?? label}
       tone={tone}
-      height={(isCompact ? sizes.touchTarget : BUTTON_HEIGHT) * fontScale}
-      width={isCompact ? "auto" : undefined}
+      height={height}
       isDisabled={isDisabled || isBusy}
       isBusy={isBusy}
       onPress={props.onPress}
       contentStyle={styles.content}
       testID={props.testID}
     >
-      {isBusy ? <Spinner color={color} /> : Icon && <Icon color={color} size={isCompact ? 18 : 20} />}
+      {isBusy ? <Spinner color={color} /> : Icon && <Icon color={color} size={ICON_SIZE} />}
       <Text
         variant={isCompact ? "smallLabel" : "label"}
         color={color}
         isCentered
         numberOfLines={isCompact ? 1 : 2}
-        style={!isCompact && styles.wrappingLabel}
+        style={styles.shrinking}
       >
         {label}
       </Text>
     </RaisedKey>
   );
+  if (!isCompact) return raisedKey;
+
+  // A key's face is absolutely positioned and has no width of its own, so a hidden copy of the label sets it.
+  return (
+    <View style={styles.compactRow}>
+      <View style={[styles.shrinking, { height }]}>
+        <Text
+          aria-hidden
+          variant="smallLabel"
+          numberOfLines={1}
+          style={[styles.hiddenLabel, (Icon || isBusy) && styles.iconSpace]}
+        >
+          {label}
+        </Text>
+        <View style={StyleSheet.absoluteFill}>{raisedKey}</View>
+      </View>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  content: { flexDirection: "row", gap: spacing.sm, paddingHorizontal: spacing.md },
-  wrappingLabel: { flexShrink: 1 },
+  content: { flexDirection: "row", gap: spacing.sm, paddingHorizontal: spacing.sm },
+  shrinking: { flexShrink: 1 },
+  compactRow: { flexDirection: "row", maxWidth: "100%" },
+  hiddenLabel: { marginHorizontal: 14, opacity: 0 },
+  iconSpace: { paddingStart: ICON_SIZE + spacing.sm },
 });

@@ -1,7 +1,7 @@
 import "./absolute-fill-polyfill";
 import AwesomeButton from "@rcaferati/react-native-awesome-button";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { radii, sizes, tones, type Tone } from "./theme";
 
 export interface RaisedKeyProps {
@@ -11,7 +11,7 @@ export interface RaisedKeyProps {
   /** Includes the edge under the face. */
   height: number;
   /** Without it, the key fills its parent's width. */
-  width?: number | "auto";
+  width?: number;
   role?: "button" | "switch" | "checkbox" | "radio";
   isChecked?: boolean | "mixed";
   isDisabled?: boolean;
@@ -25,12 +25,11 @@ export interface RaisedKeyProps {
 // Colour is state, so it changes in the same frame as the text on it.
 const KEY_MOTION = { animationDuration: 0, pressInAnimationDuration: 50 };
 
+// The library stretches with `width: "100%"` inside a parent that has no width, which browsers resolve to zero.
+const stretchStyle = Platform.select<object>({ web: { display: "grid", gridTemplateColumns: "100%" } });
+
 export function RaisedKey({ role = "button", width, isDisabled, ...props }: RaisedKeyProps): ReactElement {
   const { face, pressed, edge } = tones[props.tone];
-  const isAutoWidth = width === "auto";
-  const content = (
-    <View style={[styles.content, !isAutoWidth && styles.wholeFace, props.contentStyle]}>{props.children}</View>
-  );
   return (
     <AwesomeButton
       accessibilityLabel={props.label}
@@ -39,6 +38,7 @@ export function RaisedKey({ role = "button", width, isDisabled, ...props }: Rais
         "aria-checked": props.isChecked,
         "aria-busy": props.isBusy,
         testID: props.testID,
+        style: width === undefined ? stretchStyle : { width },
       }}
       disabled={isDisabled}
       onPress={() => props.onPress()}
@@ -55,14 +55,13 @@ export function RaisedKey({ role = "button", width, isDisabled, ...props }: Rais
       backgroundDarker={edge}
       backgroundShadow="transparent"
       // The library shrinks `children` to their own width; only `extra` can span the face.
-      extra={isAutoWidth ? null : content}
+      extra={<View style={[styles.face, props.contentStyle]}>{props.children}</View>}
     >
-      {isAutoWidth ? content : <View />}
+      <View />
     </AwesomeButton>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: "center", justifyContent: "center" },
-  wholeFace: { position: "absolute", inset: 0, zIndex: 1 },
+  face: { position: "absolute", inset: 0, zIndex: 1, alignItems: "center", justifyContent: "center" },
 });

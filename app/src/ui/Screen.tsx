@@ -32,7 +32,7 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   return (
-    <View style={styles.screen}>
+    <View style={styles.screen} testID="screen">
       {title !== undefined && (
         <View style={[columnStyles[width], styles.header]}>
           <BackButton />
@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.md,
   },
-  back: { marginStart: -spacing.lg, marginEnd: -spacing.md },
+  back: { marginStart: -spacing.lg, marginEnd: -spacing.sm },
   footer: { gap: spacing.md, paddingVertical: spacing.md },
 });

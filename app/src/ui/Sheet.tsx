@@ -28,6 +28,8 @@ import { SheetContext } from "./sheet-context";
 import { colors, radii, spacing } from "./theme";
 import { useBackAction } from "./use-back-action";
 
+const FULL_HEIGHT = ["100%"];
+const contentStyle = { ...columnStyles.readable, gap: spacing.md };
 const SLIDE_ANIMATION = { duration: 220 };
 
 interface SheetProps<Item> {
@@ -39,6 +41,8 @@ interface SheetProps<Item> {
   list?: Pick<FlatListProps<Item>, "data" | "renderItem" | "keyExtractor">;
   /** Stays in view under the content. */
   footer?: ReactNode;
+  /** Keeps the height steady while the content changes, as during a search. */
+  isFullHeight?: boolean;
   children?: ReactNode;
 }
 
@@ -63,7 +67,15 @@ export function Sheet<Item>(props: SheetProps<Item>): ReactElement {
   );
 }
 
-function SheetOverlay<Item>({ title, subtitle, onClose, list, footer, children }: SheetProps<Item>): ReactElement {
+function SheetOverlay<Item>({
+  title,
+  subtitle,
+  onClose,
+  list,
+  footer,
+  isFullHeight,
+  children,
+}: SheetProps<Item>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
@@ -75,11 +87,8 @@ function SheetOverlay<Item>({ title, subtitle, onClose, list, footer, children }
   useBackAction(requestClose);
 
   const paddingBottom = insets.bottom + spacing.lg;
-  const contentStyle = {
-    ...columnStyles.readable,
-    gap: spacing.md,
-    paddingBottom: footer ? footerHeight : paddingBottom,
-  };
+  // A view, not padding: a browser does not report a change of padding, and the sheet would keep its height.
+  const bottomSpacer = <View style={{ height: Math.max(footer ? footerHeight : 0, paddingBottom) - spacing.md }} />;
   const content = (
     <View style={styles.content}>
       <View style={styles.header}>
@@ -111,6 +120,8 @@ function SheetOverlay<Item>({ title, subtitle, onClose, list, footer, children }
           backgroundComponent={null}
           footerComponent={SheetFooter}
           style={styles.sheet}
+          enableDynamicSizing={!isFullHeight}
+          snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
           topInset={insets.top + spacing.xl}
           animationConfigs={SLIDE_ANIMATION}
           enablePanDownToClose={!hasUnsavedChanges}
@@ -119,10 +130,17 @@ function SheetOverlay<Item>({ title, subtitle, onClose, list, footer, children }
         >
           <SheetContext value={controls}>
             {list ? (
-              <BottomSheetFlatList {...list} ListHeaderComponent={content} contentContainerStyle={contentStyle} />
+              <BottomSheetFlatList
+                {...list}
+                keyboardShouldPersistTaps="handled"
+                ListHeaderComponent={content}
+                ListFooterComponent={bottomSpacer}
+                contentContainerStyle={contentStyle}
+              />
             ) : (
               <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
                 {content}
+                {bottomSpacer}
               </BottomSheetScrollView>
             )}
           </SheetContext>

@@ -33,3 +33,7 @@ export function showToast(options: ToastOptions): number {
 export function dismissToast(id: number): void {
   useToastStore.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
 }
+
+export function dismissAllToasts(): void {
+  useToastStore.setState({ toasts: [] });
+}
