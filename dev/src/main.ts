@@ -12,7 +12,7 @@ async function printAddresses({ appPort, lanAddress }: DevSettings, server: DevS
   console.log(`
   Qabas is running. Ctrl-C stops it.
 
-  App         http://localhost:${appPort}
+  App         http://localhost:${appPort}  (the first load waits for Metro to bundle)
   Demo login  ${DEMO_LOGIN.email}  ${server.isDemoLoginValid ? DEMO_LOGIN.password : "(its password was changed)"}
   Workbench   ${server.url}${WORKBENCH_PATH}/
   API         ${apiUrl}

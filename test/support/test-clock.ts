@@ -7,6 +7,10 @@ export class TestClock implements Clock {
 
   readonly now = (): number => Date.now() + this.offsetMs;
 
+  get hasJumped(): boolean {
+    return this.offsetMs !== 0;
+  }
+
   repeat(intervalMs: number, task: () => Promise<void>): () => Promise<void> {
     let latestRun = Promise.resolve();
     // Chained, so that a run forced by a jump never overlaps one that the interval started.

@@ -10,6 +10,8 @@ export { createLaunchOptions } from "./chromium.ts";
 export { getActiveScreen, openTab } from "./navigation.ts";
 
 interface TestFixtures {
+  /** Shared by a worker's tests, and replaced after a test that moved its clock or left it stopped. */
+  server: TestServer;
   account: TestAccount;
   /** Opens Home on `page`, signed in as `account` unless given another session. */
   signIn: (session?: Session) => Promise<void>;
@@ -20,15 +22,26 @@ interface TestFixtures {
 }
 
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from its destructuring pattern */
-export const test = base.extend<TestFixtures, { server: TestServer }>({
-  server: [
+export const test = base.extend<TestFixtures, { workerState: { server?: TestServer } }>({
+  workerState: [
     async ({}, use) => {
-      const server = await startTestServer({ webDirectory: process.env.QABAS_WEB_DIRECTORY });
-      await use(server);
-      await server.close();
+      const workerState: { server?: TestServer } = {};
+      await use(workerState);
+      await workerState.server?.close();
     },
     { scope: "worker" },
   ],
+
+  async server({ workerState }, use) {
+    workerState.server ??= await startTestServer({ webDirectory: process.env.QABAS_WEB_DIRECTORY });
+    const { server } = workerState;
+    await use(server);
+    server.closeClients();
+    if (server.clock.hasJumped || !server.isRunning) {
+      workerState.server = undefined;
+      await server.close();
+    }
+  },
 
   baseURL: ({ server }, use) => use(server.url),
 
@@ -41,8 +54,6 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
   async context({ context, server, pageProblems }, use) {
     recordPageProblems(context, server.url, pageProblems);
     await use(context);
-    server.closeClients();
-    if (!server.isRunning) await server.start();
   },
 
   async account({ server }, use) {

@@ -111,6 +111,9 @@ input[type="number"] {
   appearance: textfield;
   text-align: end;
 }
+input::-webkit-inner-spin-button {
+  display: none;
+}
 button {
   padding: 6px 12px;
   background: var(--line);
