@@ -10,8 +10,8 @@ export type PairingStep =
   | { name: "identify"; serial?: string }
   | { name: "guide"; target: PairingTarget }
   | { name: "wifi"; target: PairingTarget }
-  | { name: "settingUp"; target: PairingTarget; stage: SetupStage }
-  | { name: "waiting"; target: PairingTarget; pending: PendingPairing }
+  /** `deadline` is the phone's time at which the `waiting` stage ends. */
+  | { name: "connecting"; target: PairingTarget; stage: SetupStage | "waiting"; deadline?: number }
   /** `pairing` is `null` until the server has issued the login. */
   | { name: "manual"; target: PairingTarget; supportsTls: boolean; pairing: Pairing | null }
   /** `pairingId` is set when the strip has the details, so that it can still connect. */
@@ -45,7 +45,7 @@ export function toPairingError(error: unknown): PairingError | null {
 }
 
 async function waitForConnection(attempt: Attempt, target: PairingTarget, pending: PendingPairing): Promise<void> {
-  attempt.setStep({ name: "waiting", target, pending });
+  attempt.setStep({ name: "connecting", target, stage: "waiting", deadline: pending.deadline });
   try {
     const found = await getServices().pairing.waitForStrip(pending, attempt.signal);
     attempt.setStep({ name: "found", target, isManual: false, ...found });
@@ -57,7 +57,7 @@ async function waitForConnection(attempt: Attempt, target: PairingTarget, pendin
 async function runHotspotPairing(attempt: Attempt, target: PairingTarget, wifi: WifiDetails): Promise<void> {
   const { setUpStrip } = getServices().pairing;
   if (!setUpStrip) return runManualPairing(attempt, target, true);
-  const onStage = (stage: SetupStage): void => attempt.setStep({ name: "settingUp", target, stage });
+  const onStage = (stage: SetupStage): void => attempt.setStep({ name: "connecting", target, stage });
   onStage("joiningHotspot");
   try {
     await waitForConnection(attempt, target, await setUpStrip(target, wifi, { signal: attempt.signal, onStage }));

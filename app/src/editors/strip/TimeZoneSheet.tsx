@@ -28,6 +28,7 @@ export function TimeZoneSheet({ timeZones, selectedName, onSelect, onClose }: Ti
   return (
     <Sheet
       title={t("stripEditor.timeZone")}
+      isFullHeight
       onClose={onClose}
       list={{
         data: choices,

@@ -62,10 +62,8 @@ export function AddStripScreen(): ReactElement {
         return <GuideStep flow={flow} target={step.target} />;
       case "wifi":
         return <WifiStep flow={flow} target={step.target} wifi={wifi} onLeave={setWifi} />;
-      case "settingUp":
-        return <ProgressStep stage={step.stage} onCancel={navigation.goBack} />;
-      case "waiting":
-        return <ProgressStep stage="waiting" deadline={step.pending.deadline} onCancel={navigation.goBack} />;
+      case "connecting":
+        return <ProgressStep step={step} onCancel={navigation.goBack} />;
       case "manual":
         return <ManualStep flow={flow} step={step} />;
       case "failed":

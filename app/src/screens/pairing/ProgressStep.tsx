@@ -5,7 +5,7 @@ import Wifi from "lucide-react-native/icons/wifi";
 import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { SetupStage } from "../../services/pairing-service";
+import type { StepNamed } from "../../state/pairing-flow";
 import { getClockOffsetMs } from "../../state/server-time";
 import { announceMessage } from "../../ui/announce";
 import { Button } from "../../ui/Button";
@@ -22,13 +22,11 @@ const STAGES = [
 ] as const;
 
 interface ProgressStepProps {
-  stage: SetupStage | "waiting";
-  /** The phone's time at which `waiting` ends. */
-  deadline?: number;
+  step: StepNamed<"connecting">;
   onCancel: () => void;
 }
 
-export function ProgressStep({ stage, deadline, onCancel }: ProgressStepProps): ReactElement {
+export function ProgressStep({ step: { stage, deadline }, onCancel }: ProgressStepProps): ReactElement {
   const { t } = useTranslation();
   const currentIndex = STAGES.findIndex(({ name }) => name === stage);
   useEffect(() => announceMessage(t(`pairing.progress.${stage}`)), [stage, t]);

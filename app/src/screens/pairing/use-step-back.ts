@@ -8,7 +8,7 @@ import { requestConfirmation } from "../../ui/confirm";
 const BACK_ACTION_TYPES = ["GO_BACK", "POP"];
 
 function getPreviousStep(step: PairingStep, firstStep: PairingStep): PairingStep {
-  if (step.name === "settingUp" || step.name === "waiting" || (step.name === "failed" && !step.isManual)) {
+  if (step.name === "connecting" || (step.name === "failed" && !step.isManual)) {
     return { name: "wifi", target: step.target };
   }
   if (step.name !== "wifi") return firstStep;
