@@ -1,15 +1,11 @@
 import { connect } from "node:tls";
-import { generate } from "selfsigned";
 import { describe, expect, test } from "vitest";
+import { createCertificate } from "../support/certificate.ts";
 import { findFreePort } from "../support/free-port.ts";
 import { encodeConnect, observeSocket, openSocket, openSubscribedSocket } from "./raw-socket.ts";
 import { connectClient, connectSubscribedClient, HOST, startTestGateway } from "./test-gateway.ts";
 
-const certificate = await generate([{ name: "commonName", value: HOST }], {
-  algorithm: "sha256",
-  extensions: [{ name: "subjectAltName", altNames: [{ type: 7, ip: HOST }] }],
-});
-const tls = { cert: Buffer.from(certificate.cert), key: Buffer.from(certificate.private) };
+const tls = await createCertificate();
 
 describe("TLS", () => {
   test.each([

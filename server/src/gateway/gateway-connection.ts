@@ -5,7 +5,7 @@ import { mergeReports } from "./merge-reports.ts";
 import type { MqttSocket } from "./mqtt-socket.ts";
 import type { StripChannel, Translation, Translator } from "./protocols/translator.ts";
 import { TRANSLATORS } from "./protocols/translators.ts";
-import { createFullBucket } from "./token-bucket.ts";
+import { createFullBucket } from "../token-bucket.ts";
 import { matchesTopic } from "./topic-filter.ts";
 import type { GatewayHandlers, StripConnection, StripListener, StripLogin, StripReport } from "./types.ts";
 

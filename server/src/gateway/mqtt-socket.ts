@@ -4,7 +4,7 @@ import { writeToStream } from "mqtt-packet";
 import type { Logger } from "pino";
 import type { Clock } from "../clock.ts";
 import { PacketScanner } from "./packet-scanner.ts";
-import { createFullBucket } from "./token-bucket.ts";
+import { createFullBucket } from "../token-bucket.ts";
 
 // Parsing a packet only to drop it still costs CPU. This limit bounds that cost, for every packet type.
 const FLOOD_PACKETS_PER_SECOND = 2000;

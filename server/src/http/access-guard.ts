@@ -1,7 +1,7 @@
 import { LIMITS } from "@qabas/contract";
 import type { TokenBucket } from "limiter";
 import { LRUCache } from "lru-cache";
-import { createFullBucket } from "../gateway/token-bucket.ts";
+import { createFullBucket } from "../token-bucket.ts";
 import { ApiError } from "./api-error.ts";
 import type { AuthenticateToken, Caller } from "./caller.ts";
 
