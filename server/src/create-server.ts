@@ -1,8 +1,7 @@
 import { EventEmitter } from "node:events";
-import { LIMITS, type Capabilities } from "@qabas/contract";
+import type { Capabilities } from "@qabas/contract";
 import express, { Router, type RequestHandler } from "express";
 import type { Logger } from "pino";
-import { Server } from "socket.io";
 import { startAccounts } from "./accounts/accounts.ts";
 import type { Mailer } from "./accounts/mailer.ts";
 import type { PlatformIssuers } from "./accounts/platform-issuers.ts";
@@ -21,8 +20,8 @@ import { configureHttpApp } from "./http/http-app.ts";
 import { createHttpServer, startListening } from "./http/http-server.ts";
 import { JobScheduler } from "./jobs.ts";
 import { LiveChannel } from "./live/live-channel.ts";
+import { createLiveServer } from "./live/live-server.ts";
 import { acceptPhoneConnections } from "./live/phone-connections.ts";
-import type { LiveServer } from "./live/rooms.ts";
 import { trackWatchers } from "./live/watchers.ts";
 import { startSchedules } from "./schedules/schedules.ts";
 import type { Settings } from "./settings.ts";
@@ -57,8 +56,16 @@ async function startParts(
 ): Promise<Omit<RunningServer, "close">> {
   const { settings, clock, logger, mailer, pushSender, platformIssuers, webHandler } = dependencies;
 
+  const app = express();
+  const httpServer = createHttpServer(app, settings.tls);
+  const io = createLiveServer(httpServer);
+
   const { database, abortConnections } = createDatabasePool(settings.databaseUrl);
-  const processLock = new ProcessLock(settings, abortConnections);
+  const processLock = new ProcessLock(settings, () => {
+    abortConnections();
+    // Phones read their strips again and are refused, so they stop showing the last states as live.
+    io.local.emit("changed", { resource: "strips" });
+  });
   addCleanup(() => processLock.release());
   addCleanup(() => database.close());
   await processLock.acquire();
@@ -67,16 +74,6 @@ async function startParts(
   jobs.scheduleJob("check database", LOCK_CHECK_INTERVAL_MS, () => processLock.check());
   await migrateDatabase(database);
 
-  const app = express();
-  const httpServer = createHttpServer(app, settings.tls);
-  const io: LiveServer = new Server(httpServer, {
-    serveClient: false,
-    cors: { origin: "*" },
-    maxHttpBufferSize: LIMITS.requestBytes,
-    // A phone that loses signal without a disconnect must stop showing its states as live within seconds.
-    pingInterval: 10_000,
-    pingTimeout: 10_000,
-  });
   if (settings.cluster) addCleanup(connectClusterAdapter(io, settings.databaseUrl, logger));
   const hints = new ProcessHints(io, settings.cluster);
   const live = new LiveChannel(io, clock, trackWatchers(io, hints, jobs));

@@ -34,6 +34,13 @@ describe.each(["false", "true"])("with CLUSTER=%s", async (CLUSTER) => {
     await expect.poll(readHealth).toBe(503);
   });
 
+  test("a phone is prompted to read its strips again, and learns that the server is unavailable", async () => {
+    const phone = await connectPhone(await registerAccount(server));
+    proxy.setMode("refuse");
+    await phone.waitForEvent("changed", (change) => change.resource === "strips");
+    expect(await phone.socket.emitWithAck("subscribe", {})).toMatchObject({ error: { code: "unavailable" } });
+  });
+
   test.each(["refuse", "discard"] as const)("in mode %s, a command gets 503 and is never sent", async (mode) => {
     const account = await registerAccount(server);
     const strip = await pairStrip(account);

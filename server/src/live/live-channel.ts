@@ -7,7 +7,7 @@ import type {
   StripState,
 } from "@qabas/contract";
 import type { Clock } from "../clock.ts";
-import { getRoomName, type LiveServer } from "./rooms.ts";
+import { getRoomName, type LiveServer } from "./live-server.ts";
 
 function toReportOutlets(state: StripState): ReportMessage["outlets"] {
   return state.outlets.flatMap((outlet, index) =>

@@ -4,7 +4,7 @@ import type { AccessGuard } from "../http/access-guard.ts";
 import { toErrorBody } from "../http/error-handler.ts";
 import { parseInput } from "../http/request-input.ts";
 import { readStrips } from "../strips/read-strips.ts";
-import { getRoomName, type LiveServer, type LiveSocket } from "./rooms.ts";
+import { getRoomName, type LiveServer, type LiveSocket } from "./live-server.ts";
 
 const SESSION_CHECK_INTERVAL_MS = 30_000;
 

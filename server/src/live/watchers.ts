@@ -1,7 +1,7 @@
 import { LRUCache } from "lru-cache";
 import type { ProcessHints } from "../cluster/process-hints.ts";
 import type { JobScheduler } from "../jobs.ts";
-import { getRoomName, type LiveServer } from "./rooms.ts";
+import { getRoomName, type LiveServer } from "./live-server.ts";
 
 const ANNOUNCE_INTERVAL_MS = 10_000;
 
