@@ -20,7 +20,9 @@ test("sign-in names a wrong password and a missing network inline, and keeps wha
   await expect(failure).toContainText("تحقّق من اتصالك بالإنترنت");
 
   await context.setOffline(false);
-  await getField(page, "كلمة المرور").press("Enter");
+  await getField(page, "البريد الإلكتروني").press("Enter");
+  await expect(getField(page, "كلمة المرور")).toBeFocused();
+  await page.keyboard.press("Enter");
   await expectHomeTab(page);
 });
 

@@ -21,7 +21,7 @@ export function AccountCard({ user, onEdit }: { user: User; onEdit: () => void }
         <Text variant="heading" numberOfLines={2}>
           {isolateName(user.displayName)}
         </Text>
-        <Text variant="caption" color={colors.quiet} numberOfLines={2}>
+        <Text variant="caption" color={colors.quiet}>
           {isolateLeftToRight(user.email)}
         </Text>
       </View>

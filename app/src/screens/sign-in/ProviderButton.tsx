@@ -30,7 +30,6 @@ export function ProviderButton({ provider, isBusy, onPress }: ProviderButtonProp
         cornerRadius={radii.md}
         onPress={onPress}
         style={[styles.systemButton, isBusy && styles.busy]}
-        testID="apple-system-button"
       />
     );
   }

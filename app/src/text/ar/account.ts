@@ -13,7 +13,7 @@ export const account = {
   },
   register: {
     title: "إنشاء حساب",
-    subtitle: "حساب واحد لكل مشتركاتك الكهربائية",
+    subtitle: "كل مشتركاتك الكهربائية في قبس",
     displayName: "الاسم (اختياري)",
     submit: "إنشاء الحساب",
   },
