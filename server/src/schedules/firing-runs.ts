@@ -17,32 +17,32 @@ const FIRINGS_PER_BATCH = 500;
 // A firing waits for its strip's earlier ones to end, since another process may still be claiming or starting them.
 // `name` is a schedule's time, which orders the firings that a clock change moved to one instant.
 const SELECT_STARTABLE_FIRINGS = `
+  WITH due AS (
+    SELECT strip_id, due_at, name, firings AS firing FROM schedule_firings AS firings WHERE result IS NULL
+    UNION ALL SELECT strip_id, next_run_at, time, NULL FROM schedules WHERE next_run_at <= $1
+    UNION ALL SELECT strip_id, run_at, '', NULL FROM timers WHERE status = 'active' AND run_at <= $1
+  ), firings AS (
+    SELECT (firing).*, rank() OVER (PARTITION BY strip_id ORDER BY due_at, name) FROM due
+  )
   SELECT id, user_id AS "userId", strip_id AS "stripId", kind, subject_id AS "subjectId", name, action,
     outlet_indexes AS "outletIndexes", due_at AS "dueAt"
-  FROM schedule_firings AS firings JOIN strip_states USING (strip_id)
-  WHERE result IS NULL AND ${buildReadyCondition("due_at")}
-    AND (SELECT true FROM runs WHERE runs.user_id = firings.user_id AND runs.id = firings.id) IS NULL
-    AND (due_at, name) <= ALL (
-      SELECT due_at, name FROM (
-        SELECT strip_id, due_at, name FROM schedule_firings WHERE result IS NULL
-        UNION ALL SELECT strip_id, next_run_at, time FROM schedules
-        UNION ALL SELECT strip_id, run_at, '' FROM timers WHERE status = 'active'
-      ) AS others
-      WHERE others.strip_id = firings.strip_id AND others.due_at IS NOT NULL
-    )`;
+  FROM firings JOIN strip_states USING (strip_id)
+  WHERE rank = 1 AND ${buildReadyCondition("due_at")}
+    AND (SELECT true FROM runs WHERE runs.user_id = firings.user_id AND runs.id = firings.id) IS NULL`;
 
 const SELECT_UNFINISHED_FIRINGS = `
   SELECT id, user_id AS "userId", due_at AS "dueAt" FROM schedule_firings WHERE result IS NULL`;
 
+// $1 maps ids to results. A join to it could take quadratic time, since the planner knows this table as empty.
 const STORE_RESULTS = `
-  WITH locked AS MATERIALIZED (
-    SELECT input.* FROM json_to_recordset($1) AS input (id text, result text)
-    JOIN schedule_firings AS firings USING (id) JOIN strips ON strips.id = strip_id
-    WHERE firings.result IS NULL
-    FOR KEY SHARE OF strips SKIP LOCKED FOR UPDATE OF firings SKIP LOCKED
-  ), finished AS (
-    UPDATE schedule_firings AS firings SET result = locked.result FROM locked WHERE firings.id = locked.id
-    RETURNING firings.*
+  WITH finished AS (
+    UPDATE schedule_firings SET result = $1::jsonb ->> id
+    WHERE id = ANY (ARRAY(
+      SELECT firings.id FROM schedule_firings AS firings JOIN strips ON strips.id = strip_id
+      WHERE result IS NULL AND $1::jsonb ? firings.id
+      FOR KEY SHARE OF strips SKIP LOCKED FOR UPDATE OF firings SKIP LOCKED
+    ))
+    RETURNING *
   ), updated_schedules AS (
     UPDATE schedules SET last_run_at = due_at, last_firing_result = result
     FROM (SELECT DISTINCT ON (subject_id) * FROM finished ORDER BY subject_id, due_at DESC) AS latest
@@ -86,9 +86,9 @@ export async function finishFirings({ database, clock }: ServerContext, runs: Ru
   const now = clock.now();
   const firings = await queryRows<UnfinishedFiring>(database, SELECT_UNFINISHED_FIRINGS, []);
   const results = await Promise.all(
-    firings.map(async (firing) => ({ id: firing.id, result: await findResult(runs, firing, now) })),
+    firings.map(async (firing) => [firing.id, await findResult(runs, firing, now)] as const),
   );
-  const knownResults = results.filter(({ result }) => result !== null);
+  const knownResults = results.filter(([, result]) => result !== null);
   if (knownResults.length === 0) return [];
-  return queryRows<FiringChange>(database, STORE_RESULTS, [JSON.stringify(knownResults)]);
+  return queryRows<FiringChange>(database, STORE_RESULTS, [JSON.stringify(Object.fromEntries(knownResults))]);
 }
