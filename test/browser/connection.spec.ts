@@ -16,7 +16,8 @@ test("acceptance check 11: a start in airplane mode shows the banner, ages and d
   await signIn();
   await expect(getStripCards(page)).toContainText("متصل");
 
-  // A phone has the app's own files without a network.
+  // A phone has the app's own files without a network. Chromium does not count a page served this way as local.
+  await context.grantPermissions(["local-network-access"]);
   await context.route(
     ({ pathname }) => pathname === "/" || /\.(js|ttf|ico|png)$/.test(pathname),
     async (route) => route.fulfill({ response: await route.fetch() }),
@@ -146,14 +147,13 @@ test("a session that the server ends leads to Sign in, and leaves no cache", asy
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(strip.id);
 });
 
-test("a command refused for an expired session leads to Sign in", async ({ page, server, account, signIn }) => {
+test("a command answered with 401 leads to Sign in", async ({ page, account, signIn }) => {
   const { device } = await pairStrip(account);
   await signIn();
   await openStrip(page);
-  await page.route("**/api/commands", async (route) => {
-    await server.query("UPDATE sessions SET last_used_at = '2000-01-01' WHERE user_id = $1", [account.user.id]);
-    await route.continue();
-  });
+  await page.route("**/api/commands", (route) =>
+    route.continue({ headers: { ...route.request().headers(), authorization: "Bearer expired" } }),
+  );
 
   await getToggle(page, "منفذ 1").click();
   await expectSignInScreen(page);

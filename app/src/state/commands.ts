@@ -29,7 +29,7 @@ interface SwitchRequest {
 
 interface OwnCommand {
   stripId: string;
-  stage: "pending" | "overdue" | "reportedUnknown";
+  stage: "pending" | "reading" | "reportedUnknown";
   onResult: SwitchRequest["onResult"];
 }
 
@@ -45,7 +45,7 @@ export function reportResult(cmdId: string, result: SwitchResult): void {
 
 function reportUnknown(cmdId: string): void {
   const command = ownCommands.get(cmdId);
-  if (command?.stage !== "overdue") return;
+  if (command?.stage !== "reading") return;
   command.stage = "reportedUnknown";
   command.onResult("unknown");
   // Neither an event nor an answer arrived, so the shown states cannot be trusted until the next snapshot.
@@ -84,14 +84,28 @@ export function readUnknownOutcomes(): void {
   }
 }
 
-function expireCommand(stripId: string, cmdId: string): void {
+function endWithoutEvent(stripId: string, cmdId: string): void {
   updateLiveStrip(stripId, (live) => endCommand(live, cmdId));
-  // The outcome's event is missing. This snapshot catches up, or fails and so replaces a dead socket.
-  refreshStrips(stripId);
   const command = ownCommands.get(cmdId);
-  if (!command) return;
-  command.stage = "overdue";
+  if (command?.stage !== "pending") return;
+  command.stage = "reading";
   void readOutcome(cmdId, stripId);
+}
+
+function expireCommand(stripId: string, cmdId: string): void {
+  endWithoutEvent(stripId, cmdId);
+  // This snapshot catches up on the missing event, or fails and so replaces a dead socket.
+  refreshStrips(stripId);
+}
+
+/** Handles a command that was pending before a reconnect, and that the new snapshot does not list. */
+export async function endUnlistedCommand(stripId: string, cmdId: string): Promise<void> {
+  if (ownCommands.has(cmdId)) {
+    // This phone's request may still be on its way to the server.
+    const command = await commandsApi.get(cmdId).catch(() => null);
+    if (!command || command.status === "pending") return;
+  }
+  endWithoutEvent(stripId, cmdId);
 }
 
 /** Gives every pending command, whoever sent it, a timer that ends its spinner if no outcome arrives. */

@@ -4,8 +4,9 @@ import { getCredentials } from "../api/client";
 import { getServices } from "../services/services";
 import { isLive, useConnectionStore } from "./connection-store";
 import { createConnectionSupervisor, type ConnectionSupervisor } from "./live/connection-supervisor";
+import type { LiveStrip } from "./live/live-strip";
 import { setServerTime } from "./server-time";
-import { getStrip, resetRevisions, storeStrips } from "./strips-store";
+import { getStrip, resetRevisions, storeStrips, useStripsStore } from "./strips-store";
 
 let supervisor: ConnectionSupervisor | null = null;
 
@@ -47,17 +48,30 @@ function watchForeground(): () => void {
   return () => subscription.remove();
 }
 
-/** Connects to the gateway and stays connected until the returned function is called. */
-export function startConnection(): () => void {
+/**
+ * Connects to the gateway and stays connected until the returned function is called. `onUnlistedCommand` receives
+ * each command that was pending when a connection opened and that its snapshot does not list.
+ */
+export function startConnection(onUnlistedCommand: (stripId: string, cmdId: string) => void): () => void {
   const { apiUrl, gateway } = getServices();
+  let stripsAtOpen: ReadonlyMap<string, LiveStrip> | undefined;
   supervisor = createConnectionSupervisor({
     gateway,
     getToken: () => getCredentials()?.token ?? "",
     findSerial: (stripId) => getStrip(stripId)?.serial,
-    onOpen: resetRevisions,
+    onOpen() {
+      resetRevisions();
+      stripsAtOpen = useStripsStore.getState().liveById;
+    },
     onSnapshot(snapshot, requestedIds) {
       setServerTime(snapshot.serverTime);
       storeStrips(snapshot.strips, requestedIds);
+      for (const { id, pendingCommands } of snapshot.strips) {
+        for (const { cmdId } of stripsAtOpen?.get(id)?.pendingCommands ?? []) {
+          if (!pendingCommands.some((listed) => listed.cmdId === cmdId)) onUnlistedCommand(id, cmdId);
+        }
+      }
+      stripsAtOpen = undefined;
     },
     onPhase: (phase) => useConnectionStore.setState({ phase }),
     onUnauthorized: () => getCredentials()?.onRejected(),

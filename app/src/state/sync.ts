@@ -1,7 +1,7 @@
 import type { CommandOutcome, ResourceChange } from "@qabas/contract";
 import { getServices } from "../services/services";
 import { readCache, startCacheWrites } from "./cache";
-import { readUnknownOutcomes, reportResult, startCommandExpiry } from "./commands";
+import { endUnlistedCommand, readUnknownOutcomes, reportResult, startCommandExpiry } from "./commands";
 import { refreshStrips, startConnection } from "./connection";
 import { useConnectionStore } from "./connection-store";
 import { useHomeStore } from "./home-store";
@@ -80,7 +80,7 @@ export function startSync(): () => void {
       startRunPolling(),
       reloadOnReconnect(),
       ...listenToGateway(),
-      startConnection(),
+      startConnection(endUnlistedCommand),
     ];
   });
 

@@ -16,6 +16,7 @@ import { isolateName } from "../../text/bidi";
 import { joinDetails } from "../../text/format";
 import { Badge } from "../../ui/Badge";
 import { ListRow } from "../../ui/ListRow";
+import { Text } from "../../ui/Text";
 import { colors } from "../../ui/theme";
 
 const RESULT_ICONS = {
