@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Expo loads a config plugin as CommonJS */
 const { mkdir, writeFile } = require("node:fs/promises");
 const path = require("node:path");
 const { AndroidConfig, withAndroidManifest, withDangerousMod, withInfoPlist } = require("expo/config-plugins");

@@ -77,6 +77,7 @@ test("add another reuses the Wi-Fi details and the location, from memory alone",
 
   await submitSerial(page, secondDevice.serial);
   await getButton(page, "توصيل المشترك").click();
+  await getActiveScreen(page).getByRole("switch", { name: "إضافة مشترك آخر", checked: true }).click();
   await submitStripName(page, "مكتب 2");
   await expect(getActiveScreen(page).getByRole("heading", { name: "مكتب 2" })).toBeVisible();
 

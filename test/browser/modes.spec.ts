@@ -54,7 +54,7 @@ test("a mode is built by location, strip and outlet", async ({ page, account, si
   await getChoice(page, "اللافتة", "تشغيل").click();
   await getButton(page, "حفظ").click();
 
-  await expect(screen.getByRole("button", { name: "تشغيل الوضع" })).toContainText("تشغيل 1 · إطفاء 1");
+  await expect(screen.getByRole("button", { name: "تشغيل الوضع" })).toContainText(/تشغيل منفذ واحد.*إطفاء منفذ واحد/);
   const [mode] = (await account.get("/api/modes")).body;
   expect(mode.entries).toContainEqual({ stripId: shelves.id, outletIndex: 0, state: "off" });
   expect(mode.entries).toContainEqual({ stripId: sign.id, outletIndex: 0, state: "on" });
@@ -75,7 +75,7 @@ test("a mode is saved without a strip that was deleted while its editor was open
   await requireSuccess(account.delete(`/api/strips/${strips[1].id}`));
   await expect(screen).not.toContainText("المخزن");
   await getButton(page, "حفظ").click();
-  await expect(screen.getByRole("button", { name: "تشغيل الوضع" })).toContainText(/السفر.*إطفاء 1/);
+  await expect(screen.getByRole("button", { name: "تشغيل الوضع" })).toContainText(/السفر.*إطفاء منفذ واحد/);
 });
 
 test("deleting a mode asks first", async ({ page, account, signIn }) => {

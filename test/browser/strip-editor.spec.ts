@@ -4,9 +4,10 @@ import { DAILY_SCHEDULE } from "../support/schedules.ts";
 import { getButton, getField } from "./support/account-flows.ts";
 import { expect, getActiveScreen, openTab, test } from "./support/fixtures.ts";
 import { enterNewLocation, OFFICE_WIFI, submitStripName, submitWifi } from "./support/pairing-flows.ts";
+import { openStrip } from "./support/switching.ts";
 
 async function openStripEditor(page: Page, stripName: string) {
-  await getActiveScreen(page).getByTestId("strip-card").filter({ hasText: stripName }).click();
+  await openStrip(page, stripName);
   await getButton(page, "تعديل المشترك").click();
 }
 
@@ -36,7 +37,7 @@ test("acceptance check 12: deleting a strip removes its schedules and its outlet
   await expect(screen.getByTestId("strip-card")).toHaveText([/الصالة/]);
   expect(await server.query("SELECT id FROM schedules WHERE strip_id = $1", [strip.id])).toEqual([]);
   await openTab(page, "Modes");
-  await expect(screen.getByRole("button", { name: "تشغيل الوضع" })).toContainText("إطفاء 1");
+  await expect(screen.getByRole("button", { name: "تشغيل الوضع" })).toContainText("إطفاء منفذ واحد");
   await screen.getByRole("button", { name: "تعديل الوضع" }).click();
   await expect(screen).toContainText("الصالة");
   await expect(screen).not.toContainText("المطبخ");

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { afterAll, afterEach, describe, expect, onTestFinished, test, vi } from "vitest";
 import { STRIP_SETUPS } from "../../app/src/services/pairing/strip-setups.ts";
+import { createTasmotaConsoleCommand } from "../../app/src/services/pairing/tasmota-setup.ts";
 import { wifiDetailsSchema } from "../../app/src/services/pairing/wifi-details.ts";
 import { pairStrip, registerAccount, startTestServer, WRONG_WIFI_PASSWORD } from "../support/index.ts";
 import { createPairingPhone, HOME_WIFI } from "./pairing-phone.ts";
@@ -113,6 +114,16 @@ describe.each(["tasmota", "shelly"] as const)("%s", (protocol) => {
       hotspotNames: devices.map((device) => device.firmware.getHotspotSsid()),
     });
   });
+});
+
+test("the console command pairs a Tasmota strip that is already on Wi-Fi", async () => {
+  const phone = await createPairingPhone(server);
+  const device = server.addStrip({ protocol: "tasmota" });
+  device.wifi = HOME_WIFI;
+  const { id: pairingId, gateway } = (await phone.account.post("/api/pairings", { protocol: "tasmota" })).body;
+  const query = new URLSearchParams({ cmnd: createTasmotaConsoleCommand(gateway) });
+  await fetch(`${server.url}/workbench/hotspots/${device.serial}/cm?${query}`);
+  expect(await phone.waitForStrip({ pairingId, deadline: Infinity })).toMatchObject({ pairingId });
 });
 
 describe("the phone leaves the hotspot", () => {

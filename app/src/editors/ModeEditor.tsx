@@ -9,6 +9,7 @@ import { useAppNavigation, useRouteParams } from "../navigation/routes";
 import { deleteMode, modesStore, saveMode } from "../state/modes-store";
 import { getStrip, useStripList } from "../state/strips-store";
 import { isolateName } from "../text/bidi";
+import { joinDetails } from "../text/format";
 import { EmptyState } from "../ui/EmptyState";
 import { Screen } from "../ui/Screen";
 import { Shimmer } from "../ui/Shimmer";
@@ -70,7 +71,9 @@ export function ModeEditor(): ReactElement {
   );
   const summary = (
     <form.Subscribe selector={(state) => state.values.entries}>
-      {(entries) => summarizeChoices(entries.map((entry) => entry.state)) || t("modes.editor.noneSelected")}
+      {(entries) =>
+        joinDetails(...summarizeChoices(entries.map((entry) => entry.state))) || t("modes.editor.noneSelected")
+      }
     </form.Subscribe>
   );
   const hasStrips = strips !== undefined && strips.length > 0;

@@ -81,14 +81,15 @@ function ModeTile({ mode, width }: { mode: Mode; width: number }): ReactElement 
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   // A mode has no entries once all of its strips are deleted.
-  const canRun = useIsLive() && mode.entries.length > 0;
+  const hasEntries = mode.entries.length > 0;
+  const canRun = useIsLive() && hasEntries;
   const name = isolateName(mode.name);
-  const summary = summarizeChoices(mode.entries.map((entry) => entry.state)) || t("modes.noOutlets");
+  const details = hasEntries ? summarizeChoices(mode.entries.map((entry) => entry.state)) : [t("modes.noOutlets")];
   return (
     <Tile
       title={mode.name}
-      label={t("modes.run", { name, summary })}
-      details={[summary]}
+      label={t("modes.run", { name, summary: details.join("، ") })}
+      details={details}
       icon={Play}
       tone={canRun ? "primary" : "unavailable"}
       width={width}

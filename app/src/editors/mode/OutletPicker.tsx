@@ -14,7 +14,7 @@ import { spacing } from "../../ui/theme";
 import { useFieldContext } from "../components/form-context";
 import { summarizeChoices } from "./choice-summary";
 import { applyChoice, getOutletChoice, indexEntries, type OutletChoice } from "./mode-entries";
-import { createPickerRows, type PickerRow } from "./picker-rows";
+import { createPickerRows, getInitialExpansions, type PickerRow } from "./picker-rows";
 import { PickerRowView } from "./PickerRowView";
 
 const MINIMUM_STRIPS_FOR_SEARCH = 4;
@@ -33,7 +33,7 @@ export function OutletPicker({ strips, header, footer, listRef }: OutletPickerPr
   const { state, handleChange } = useFieldContext<ModeEntry[]>();
   const locations = useLocations().data;
   const [query, setQuery] = useState("");
-  const [expansions, setExpansions] = useState({});
+  const [expansions, setExpansions] = useState(() => getInitialExpansions(strips, state.value));
   const deferredQuery = useDeferredValue(query);
   const entryIndex = useMemo(() => indexEntries(state.value), [state.value]);
 
@@ -62,7 +62,7 @@ export function OutletPicker({ strips, header, footer, listRef }: OutletPickerPr
       <PickerRowView
         row={row}
         choice={choices.every((choice) => choice === firstChoice) ? firstChoice : null}
-        summary={summarizeChoices(choices)}
+        summary={summarizeChoices(choices).join("\n")}
         onChoose={chooseRow}
         onToggle={toggleRow}
       />

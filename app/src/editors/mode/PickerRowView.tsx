@@ -14,7 +14,7 @@ import type { OutletChoice } from "./mode-entries";
 import type { PickerRow } from "./picker-rows";
 
 const CHOICE_WIDTH = 158;
-const MINIMUM_TITLE_WIDTH = 100;
+const MINIMUM_TITLE_WIDTHS = { group: 150, outlet: 100 };
 const TITLE_VARIANTS = { matches: "label", location: "heading", strip: "label", outlet: "body" } as const;
 
 interface PickerRowViewProps {
@@ -32,6 +32,7 @@ export const PickerRowView = memo(function PickerRowView(props: PickerRowViewPro
   const fontScale = useFontScale();
   const outlet = row.kind === "outlet" ? row.outlets[0] : undefined;
   const FixedIcon = outlet ? outletIcons[outlet.icon] : row.kind === "matches" && Search;
+  const titleStyle = [styles.title, { flexBasis: MINIMUM_TITLE_WIDTHS[outlet ? "outlet" : "group"] }];
   const Chevron = row.isExpanded ? ChevronDown : ChevronLeft;
 
   const texts = (
@@ -52,7 +53,7 @@ export const PickerRowView = memo(function PickerRowView(props: PickerRowViewPro
   return (
     <View style={[styles.row, styles[row.kind]]}>
       {row.isExpanded === undefined ? (
-        <View style={styles.title}>
+        <View style={titleStyle}>
           {FixedIcon && <FixedIcon color={colors.quiet} size={18} />}
           {texts}
         </View>
@@ -61,7 +62,7 @@ export const PickerRowView = memo(function PickerRowView(props: PickerRowViewPro
           role="button"
           aria-expanded={row.isExpanded}
           onPress={() => onToggle(row)}
-          style={({ pressed }) => [styles.title, pressed && styles.pressed]}
+          style={({ pressed }) => [titleStyle, pressed && styles.pressed]}
         >
           <Chevron color={colors.quiet} size={18} />
           {texts}
@@ -84,7 +85,7 @@ export const PickerRowView = memo(function PickerRowView(props: PickerRowViewPro
 });
 
 const styles = StyleSheet.create({
-  // With large text, the choice wraps under the title.
+  // On a narrow phone or with large text, the choice wraps under the title.
   row: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -98,8 +99,8 @@ const styles = StyleSheet.create({
   strip: { marginTop: spacing.xs, borderRadius: radii.md, backgroundColor: colors.surface },
   outlet: { paddingVertical: 0 },
   title: {
-    flexGrow: 1,
-    flexBasis: MINIMUM_TITLE_WIDTH,
+    // Takes all the spare width of a line that it shares with the choice.
+    flexGrow: 1000,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
@@ -107,5 +108,5 @@ const styles = StyleSheet.create({
   },
   pressed: { opacity: 0.6 },
   texts: { flex: 1 },
-  choice: { maxWidth: "100%" },
+  choice: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import type { StripDetails } from "../../state/live/strip-details";
 import { getSearchTerms } from "../../text/search";
 import { applyChoice } from "./mode-entries";
-import { createPickerRows } from "./picker-rows";
+import { createPickerRows, getInitialExpansions } from "./picker-rows";
 
 const LOCATIONS = [
   { id: "shop", name: "المحل" },
@@ -39,6 +39,12 @@ test("a large account starts with collapsed locations that cover all of their ou
 
 test("an expanded location lists its strips", () => {
   expect(createRows(MANY_STRIPS, "", { office: true }).filter((row) => row.kind === "strip")).toHaveLength(50);
+});
+
+test("a small mode in a large account opens with its outlets in view", () => {
+  const expansions = getInitialExpansions(MANY_STRIPS, [{ stripId: "رف 175", outletIndex: 0, state: "off" }]);
+  const outletRows = createRows(MANY_STRIPS, "", expansions).filter((row) => row.kind === "outlet");
+  expect(outletRows.map((row) => row.key)).toEqual(["رف 175/0", "رف 175/1"]);
 });
 
 test("a strip whose location was just deleted is listed under no location", () => {

@@ -1,9 +1,11 @@
+import type { ModeEntry } from "@qabas/contract";
 import type { OutletDetails, StripDetails } from "../../state/live/strip-details";
 import { getMissingTerms } from "../../text/search";
 
 /** In an account with more strips than these, strips and then locations start collapsed. */
 const MAXIMUM_EXPANDED_STRIPS = 4;
 const MAXIMUM_LISTED_STRIPS = 12;
+const NO_LOCATION_KEY = "no-location";
 
 export interface PickerRow {
   key: string;
@@ -22,6 +24,14 @@ interface PickerSource {
   searchTerms: string[];
   /** The rows that the owner expanded or collapsed, by key. */
   expansions: Partial<Record<string, boolean>>;
+}
+
+/** Expands the strips of a mode that has only a few, so that its outlets are in view in any size of account. */
+export function getInitialExpansions(strips: StripDetails[], entries: ModeEntry[]): PickerSource["expansions"] {
+  const stripIds = new Set(entries.map((entry) => entry.stripId));
+  if (stripIds.size > MAXIMUM_EXPANDED_STRIPS) return {};
+  const keys = strips.flatMap(({ id, locationId }) => (stripIds.has(id) ? [id, locationId ?? NO_LOCATION_KEY] : []));
+  return Object.fromEntries(keys.map((key) => [key, true]));
 }
 
 function findMatchingOutlets(strip: StripDetails, searchTerms: string[]): OutletDetails[] {
@@ -56,7 +66,7 @@ export function createPickerRows({ strips, locations, searchTerms, expansions }:
       .filter((strip) => (locationIds.has(strip.locationId) ? strip.locationId : null) === id)
       .flatMap((strip) => createStripRows(strip, missingTerms));
     const outlets = stripRows.flatMap((row) => (row.kind === "strip" ? row.outlets : []));
-    const row: PickerRow = { key: id ?? "no-location", kind: "location", name, outlets };
+    const row: PickerRow = { key: id ?? NO_LOCATION_KEY, kind: "location", name, outlets };
     return createGroup(row, strips.length <= MAXIMUM_LISTED_STRIPS, stripRows);
   });
 }

@@ -32,7 +32,7 @@ export function AddStripScreen(): ReactElement {
   const { step } = flow;
   // Both are reused for the next strip, and exist only while this screen is open.
   const [wifi, setWifi] = useState<WifiDetails>({ ssid: "", password: "" });
-  const [locationId, setLocationId] = useState<string | null>(null);
+  const [previousStrip, setPreviousStrip] = useState<Strip | null>(null);
   useStepBack(flow, firstStep);
 
   const reconnectedStripId = step.name === "found" ? step.stripId : undefined;
@@ -50,7 +50,7 @@ export function AddStripScreen(): ReactElement {
 
   function addAnother(strip: Strip): void {
     showToast({ kind: "success", message: t("pairing.naming.added", { name: isolateName(strip.name) }) });
-    setLocationId(strip.locationId);
+    setPreviousStrip(strip);
     flow.showStep({ name: "identify" });
   }
 
@@ -70,7 +70,7 @@ export function AddStripScreen(): ReactElement {
         return <FailureStep flow={flow} failure={step} wifi={wifi} firstStep={firstStep} />;
       case "found":
         return step.stripId ? null : (
-          <NamingStep flow={flow} step={step} locationId={locationId} onAddAnother={addAnother} />
+          <NamingStep flow={flow} step={step} previousStrip={previousStrip} onAddAnother={addAnother} />
         );
     }
   }

@@ -22,11 +22,12 @@ type NamingInput = z.infer<typeof namingFormSchema>;
 interface NamingStepProps {
   flow: PairingFlow;
   step: StepNamed<"found">;
-  locationId: string | null;
+  /** The strip that was just added with "add another". */
+  previousStrip: Strip | null;
   onAddAnother: (strip: Strip) => void;
 }
 
-export function NamingStep({ flow, step, locationId, onAddAnother }: NamingStepProps): ReactElement {
+export function NamingStep({ flow, step, previousStrip, onAddAnother }: NamingStepProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   useEffect(() => announceMessage(t("pairing.naming.connected")), [t]);
@@ -50,8 +51,8 @@ export function NamingStep({ flow, step, locationId, onAddAnother }: NamingStepP
 
   const defaultValues: NamingInput = {
     name: "",
-    location: { kind: "existing", id: locationId },
-    shouldAddAnother: false,
+    location: { kind: "existing", id: previousStrip?.locationId ?? null },
+    shouldAddAnother: previousStrip !== null,
   };
   const form = useEditorForm({ schema: namingFormSchema, defaultValues, onSave: saveStrip });
   return (

@@ -12,6 +12,7 @@ import { Button } from "../../ui/Button";
 import { ListRow } from "../../ui/ListRow";
 import { SectionHeading } from "../../ui/SectionHeading";
 import { Spinner } from "../../ui/Spinner";
+import { Text } from "../../ui/Text";
 import { colors, sizes } from "../../ui/theme";
 import { RemainingTime } from "./RemainingTime";
 
@@ -38,7 +39,8 @@ export function ProgressStep({ step: { stage, deadline }, onCancel }: ProgressSt
   );
   return (
     <>
-      <SectionHeading title={t("pairing.progress.title")} subtitle={t("pairing.progress.hint")} />
+      <SectionHeading title={t("pairing.progress.title")} />
+      <Text color={colors.quiet}>{t("pairing.progress.hint")}</Text>
       {STAGES.map(({ name, icon }, index) => (
         <ListRow
           key={name}
