@@ -1,5 +1,5 @@
 import { createMaterialTopTabNavigator } from "@react-navigation/material-top-tabs";
-import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
+import { getFocusedRouteNameFromRoute, useIsFocused } from "@react-navigation/native";
 import type { ComponentType, ReactElement } from "react";
 import { Platform } from "react-native";
 import { AlertsTab } from "../tabs/AlertsTab";
@@ -7,6 +7,7 @@ import { FavouritesTab } from "../tabs/FavouritesTab";
 import { HomeTab } from "../tabs/HomeTab";
 import { ModesTab } from "../tabs/ModesTab";
 import { SettingsTab } from "../tabs/SettingsTab";
+import { Layer } from "../ui/Layer";
 import { TAB_NAMES, type TabName, type TabParamList } from "./routes";
 import { TabBar } from "./TabBar";
 import { TabStack } from "./TabStack";
@@ -29,6 +30,7 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       tabBarPosition="bottom"
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <TabLayer>{children}</TabLayer>}
       screenOptions={{ lazy: true, animationEnabled: false }}
     >
       {TAB_NAMES.map((name) => (
@@ -45,4 +47,8 @@ export function Tabs(): ReactElement {
       ))}
     </Tab.Navigator>
   );
+}
+
+function TabLayer({ children }: { children: ReactElement }): ReactElement {
+  return <Layer isInert={!useIsFocused()}>{children}</Layer>;
 }

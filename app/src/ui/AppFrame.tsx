@@ -10,6 +10,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 import { useConfirmStore } from "./confirm";
 import { ConfirmHost } from "./ConfirmHost";
+import { Layer } from "./Layer";
 import { useIsSheetOpen } from "./Sheet";
 import { colors } from "./theme";
 import { ToastHost } from "./ToastHost";
@@ -37,15 +38,15 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
         <StatusBar style="light" />
         <SafeAreaProvider>
           <GluestackUIProvider config={gluestackConfig} colorMode="dark">
-            <View aria-hidden={isDialogOpen} style={styles.fill}>
+            <Layer isInert={isDialogOpen}>
               <PortalProvider>
-                <KeyboardAvoidingView aria-hidden={isSheetOpen} behavior="padding" style={styles.fill}>
+                <KeyboardAvoidingView behavior="padding" style={styles.fill}>
                   <SafeAreaView edges={["top", "left", "right"]} style={styles.fill}>
-                    {children}
+                    <Layer isInert={isSheetOpen}>{children}</Layer>
                   </SafeAreaView>
                 </KeyboardAvoidingView>
               </PortalProvider>
-            </View>
+            </Layer>
             <ToastHost />
             <ConfirmHost />
           </GluestackUIProvider>

@@ -6,20 +6,11 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
 import X from "lucide-react-native/icons/x";
-import {
-  createContext,
-  use,
-  useCallback,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from "react";
+import { createContext, use, useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View, type FlatListProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { create } from "zustand";
+import { create, createStore, useStore } from "zustand";
 import { confirmDiscard } from "./confirm";
 import { HeaderTitle } from "./HeaderTitle";
 import { IconButton } from "./IconButton";
@@ -78,12 +69,16 @@ function SheetOverlay<Item>({
 }: SheetProps<Item>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  // A store, so that a close request sees a keystroke that has not rendered yet.
+  const [unsavedChanges] = useState(() => createStore<boolean>(() => false));
+  const hasUnsavedChanges = useStore(unsavedChanges);
   const [footerHeight, setFooterHeight] = useState(0);
-  const controls = useMemo(() => ({ setHasUnsavedChanges }), []);
-  const requestClose = useCallback(async () => {
-    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
-  }, [hasUnsavedChanges, onClose]);
+  const controls = useMemo(() => ({ setHasUnsavedChanges: unsavedChanges.setState }), [unsavedChanges]);
+
+  async function requestClose(): Promise<void> {
+    if (!unsavedChanges.getState() || (await confirmDiscard())) onClose();
+  }
+
   useBackAction(requestClose);
 
   const paddingBottom = insets.bottom + spacing.lg;

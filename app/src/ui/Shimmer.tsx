@@ -32,6 +32,8 @@ export function Shimmer({
           height={height}
           shimmerColors={SHIMMER_COLORS}
           isReversed
+          // As an interaction, the looping animation would stop every list from rendering more rows.
+          isInteraction={false}
           style={[styles.block, shape === "rows" && styles.row]}
         />
       ))}

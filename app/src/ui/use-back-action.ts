@@ -1,13 +1,14 @@
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { BackHandler } from "react-native";
 
 /** Takes over Android's back button while the caller is mounted. */
 export function useBackAction(onBack: () => void): void {
+  const handleBack = useEffectEvent(onBack);
   useEffect(() => {
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onBack();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [onBack]);
+  }, []);
 }
