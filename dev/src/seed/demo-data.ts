@@ -44,7 +44,7 @@ const HOME_STRIPS: DemoStrip[] = [
     outlets: [
       { name: "الراوتر", icon: "router", watts: 12.4, protected: true },
       { name: "التلفاز", icon: "tv", watts: 96.5, favourite: true, modes: OFF_AT_NIGHT },
-      { name: "جهاز الألعاب", icon: "other", watts: 165, isOff: true, modes: OFF_AT_NIGHT },
+      { name: "جهاز الألعاب", icon: "other", watts: 165, modes: OFF_AT_NIGHT },
       { name: "مصباح الزاوية", icon: "lamp", watts: 9.2, favourite: true, modes: OFF_AT_NIGHT },
     ],
     schedules: [

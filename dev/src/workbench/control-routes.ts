@@ -57,7 +57,7 @@ export function createControlRoutes({ stripRegistry, mailCatcher, localPush }: S
       strips: await describeStrips(databaseUrl, stripRegistry.listStrips()),
       pairingOutcome: outcomeSwitch.outcome,
       mails: mailCatcher.messages.toReversed(),
-      pushes: localPush.listDeliveries().map((delivery) => delivery.message),
+      pushes: localPush.listDeliveries(),
     } satisfies WorkbenchState);
   });
 

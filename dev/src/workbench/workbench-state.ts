@@ -1,4 +1,5 @@
 import type { StripProtocol } from "@qabas/contract";
+import type { PushDelivery } from "@qabas/server";
 import type { CaughtMail } from "../accounts/mail-catcher.ts";
 import type { Faults } from "../strips/faults.ts";
 import type { CommandLogEntry } from "../strips/simulated-strip.ts";
@@ -37,5 +38,5 @@ export interface WorkbenchState {
   strips: WorkbenchStrip[];
   pairingOutcome: PairingOutcome;
   mails: CaughtMail[];
-  pushes: { title: string; body: string }[];
+  pushes: PushDelivery[];
 }

@@ -32,8 +32,9 @@ export function PushPanel({ pushes }: Pick<WorkbenchState, "pushes">): ReactElem
       {pushes.length === 0 && <p className="quiet">No push yet. Alerts sent to the push relay appear here.</p>}
       {pushes.slice(0, SHOWN_MESSAGE_COUNT).map((push, index) => (
         <div key={index} className="entry">
-          <strong dir="auto">{push.title}</strong>
-          <p dir="auto">{push.body}</p>
+          <p className="quiet">to device {push.token}</p>
+          <strong dir="auto">{push.message.title}</strong>
+          <p dir="auto">{push.message.body}</p>
         </div>
       ))}
     </section>
