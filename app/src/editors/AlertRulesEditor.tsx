@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useRouteParams } from "../navigation/routes";
+import { MissingStripScreen } from "../screens/strip/MissingStripScreen";
 import { useAlertRules } from "../state/alert-rules-store";
 import { useStripList } from "../state/strips-store";
 import { isolateName } from "../text/bidi";
 import { describeError } from "../text/error-text";
 import { ErrorState } from "../ui/ErrorState";
-import { Notice } from "../ui/Notice";
 import { Screen } from "../ui/Screen";
 import { Shimmer } from "../ui/Shimmer";
 import { RulesForm } from "./alert-rules/RulesForm";
@@ -19,12 +19,12 @@ export function AlertRulesEditor(): ReactElement {
   const { data: rules, error, reload } = useAlertRules();
   const strips = useStripList();
   const strip = strips?.find(({ id }) => id === stripId);
+  if (stripId && !strip) return <MissingStripScreen />;
 
   function renderContent(): ReactElement {
     if (!rules && error) return <ErrorState message={describeError(error)} onRetry={reload} />;
     if (!rules || !strips) return <Shimmer />;
     if (strip) return <RulesForm rules={rules} stripId={strip.id} strips={[strip]} />;
-    if (stripId) return <Notice message={t("alerts.stripDeleted")} />;
     return (
       <>
         <RulesForm rules={rules} strips={strips} />
@@ -33,7 +33,7 @@ export function AlertRulesEditor(): ReactElement {
     );
   }
 
-  const subtitle = stripId ? strip && isolateName(strip.name) : t("alerts.rules.accountScope");
+  const subtitle = strip ? isolateName(strip.name) : t("alerts.rules.accountScope");
   return (
     <Screen title={t("alerts.rules.title")} subtitle={subtitle}>
       {renderContent()}

@@ -1,13 +1,14 @@
 import type { AlertRule, Notification } from "@qabas/contract";
-import { DataTypes, type Model, type ModelStatic, type Sequelize } from "sequelize";
+import { DataTypes, type Sequelize } from "sequelize";
 import type { ServerContext } from "../context.ts";
+import type { TableModel } from "../db/table-model.ts";
 
-interface AlertRuleAttributes extends AlertRule {
+interface AlertRuleRow extends AlertRule {
   /** Set for `overConsumption` rules only. */
   lastFiredAt: Date | null;
 }
 
-interface NotificationAttributes extends Omit<Notification, "createdAt"> {
+export interface NotificationRow extends Omit<Notification, "createdAt"> {
   /** Orders the history. A bigint, which the driver returns as text. */
   sequence: string;
   createdAt: Date;
@@ -22,15 +23,10 @@ export interface ConsumptionStreak {
   lastReadingAt: Date;
 }
 
-type AlertRuleRow = Model<AlertRuleAttributes, AlertRule> & AlertRuleAttributes;
-export type NotificationRow = Model<NotificationAttributes, Omit<NotificationAttributes, "sequence">> &
-  NotificationAttributes;
-type ConsumptionStreakRow = Model<ConsumptionStreak> & ConsumptionStreak;
-
 interface AlertModels {
-  AlertRule: ModelStatic<AlertRuleRow>;
-  Notification: ModelStatic<NotificationRow>;
-  ConsumptionStreak: ModelStatic<ConsumptionStreakRow>;
+  AlertRule: TableModel<AlertRuleRow, AlertRule>;
+  Notification: TableModel<NotificationRow, Omit<NotificationRow, "sequence">>;
+  ConsumptionStreak: TableModel<ConsumptionStreak>;
 }
 
 export interface AlertContext extends ServerContext {
@@ -39,7 +35,7 @@ export interface AlertContext extends ServerContext {
 
 export function defineAlertModels(database: Sequelize): AlertModels {
   return {
-    AlertRule: database.define<AlertRuleRow>("alertRule", {
+    AlertRule: database.define("alertRule", {
       id: { type: DataTypes.TEXT, primaryKey: true },
       userId: DataTypes.UUID,
       stripId: DataTypes.UUID,
@@ -48,7 +44,7 @@ export function defineAlertModels(database: Sequelize): AlertModels {
       enabled: DataTypes.BOOLEAN,
       lastFiredAt: DataTypes.DATE,
     }),
-    Notification: database.define<NotificationRow>("notification", {
+    Notification: database.define("notification", {
       id: { type: DataTypes.UUID, primaryKey: true },
       sequence: { type: DataTypes.BIGINT, autoIncrement: true },
       userId: DataTypes.UUID,
@@ -61,7 +57,7 @@ export function defineAlertModels(database: Sequelize): AlertModels {
       read: DataTypes.BOOLEAN,
       pushDueAt: DataTypes.DATE,
     }),
-    ConsumptionStreak: database.define<ConsumptionStreakRow>("consumptionStreak", {
+    ConsumptionStreak: database.define("consumptionStreak", {
       stripId: { type: DataTypes.UUID, primaryKey: true },
       thresholdW: DataTypes.DOUBLE,
       startedAt: DataTypes.DATE,

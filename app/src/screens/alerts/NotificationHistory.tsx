@@ -18,7 +18,6 @@ import { Shimmer } from "../../ui/Shimmer";
 import { TextButton } from "../../ui/TextButton";
 import { NotificationRow } from "./NotificationRow";
 
-const CLOCK_INTERVAL_MS = 60_000;
 const PLACEHOLDER_HEIGHT = 120;
 
 interface NotificationHistoryProps {
@@ -32,8 +31,8 @@ interface NotificationHistoryProps {
 export function NotificationHistory({ stripId, subtitle, listHeader }: NotificationHistoryProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const nowMs = useServerTimeMs(CLOCK_INTERVAL_MS);
-  const { items, error, hasMore, reload, loadMore } = useNotifications({ stripId });
+  const nowMs = useServerTimeMs();
+  const { items, error, isLoading, hasMore, reload, loadMore } = useNotifications({ stripId });
   const unreadCount = useUnreadCount({ stripId });
   const newest = items?.[0];
   const rulesAction = {
@@ -63,7 +62,8 @@ export function NotificationHistory({ stripId, subtitle, listHeader }: Notificat
 
   function renderFooter(): ReactElement | null {
     if (!newest) return null;
-    if (!error) return hasMore ? <Shimmer count={1} height={PLACEHOLDER_HEIGHT} /> : null;
+    if (!error)
+      return hasMore ? <TextButton label={t("activity.loadOlder")} isDisabled={isLoading} onPress={loadMore} /> : null;
     return (
       <>
         <Notice kind="error" message={describeError(error)} />
@@ -91,7 +91,7 @@ export function NotificationHistory({ stripId, subtitle, listHeader }: Notificat
         data={items}
         extraData={nowMs}
         renderItem={({ item }) => <NotificationRow notification={item} nowMs={nowMs} />}
-        onEndReached={loadMore}
+        onEndReached={error ? undefined : loadMore}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={renderPlaceholder()}
         ListFooterComponent={renderFooter()}

@@ -2,10 +2,12 @@ import type { ReactElement } from "react";
 import { useRouteParams } from "../../navigation/routes";
 import { useStripDetails } from "../../state/strips-store";
 import { isolateName } from "../../text/bidi";
+import { MissingStripScreen } from "../strip/MissingStripScreen";
 import { NotificationHistory } from "./NotificationHistory";
 
 export function StripAlertsScreen(): ReactElement {
   const { stripId } = useRouteParams<"StripAlerts">();
   const strip = useStripDetails(stripId);
-  return <NotificationHistory stripId={stripId} subtitle={strip && isolateName(strip.name)} />;
+  if (!strip) return <MissingStripScreen />;
+  return <NotificationHistory stripId={stripId} subtitle={isolateName(strip.name)} />;
 }
