@@ -81,8 +81,9 @@ test("the chart puts a peak at 18:00 over its label, and draws a gap as a gap", 
   expect(Math.abs(peak.x - (await getCenter(chart.getByText("18:00"))).x)).toBeLessThan(2);
   expect(Math.abs(peak.y - (await getCenter(chart.getByText("800"))).y)).toBeLessThan(3);
 
+  const lineColor = await chart.locator("circle").first().getAttribute("fill");
   const lineBoxes = await Promise.all(
-    (await chart.locator('path:not([stroke="transparent"])').all()).map((line) => line.boundingBox()),
+    (await chart.locator(`path[stroke="${lineColor}"]`).all()).map((line) => line.boundingBox()),
   );
   const isLineDrawnAfter = (index: number) => {
     const x = (points[index]!.x + points[index + 1]!.x) / 2;

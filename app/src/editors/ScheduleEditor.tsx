@@ -1,15 +1,20 @@
 import { scheduleInputSchema, WEEKDAYS, type Schedule, type ScheduleInput } from "@qabas/contract";
+import { useStore, type AnyFormState } from "@tanstack/react-form";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppNavigation, useRouteParams } from "../navigation/routes";
 import { TimeZoneNotice } from "../screens/schedules/TimeZoneNotice";
 import { MissingStripScreen } from "../screens/strip/MissingStripScreen";
-import { createSchedule, deleteSchedule, editSchedule, getSchedule } from "../state/schedules-store";
+import { createSchedule, deleteSchedule, editSchedule, useSchedules } from "../state/schedules-store";
 import { useStripDetails, type StripDetails } from "../state/strips-store";
 import { isolateName } from "../text/bidi";
 import { describeSchedule } from "../text/schedule-text";
 import { Screen } from "../ui/Screen";
+import { Shimmer } from "../ui/Shimmer";
+import { Text } from "../ui/Text";
+import { colors } from "../ui/theme";
 import { FieldFrame } from "./components/FieldFrame";
+import { useFormContext } from "./components/form-context";
 import { useEditorForm } from "./components/use-editor-form";
 import { ACTION_CHOICES, getOutletChoices, WEEKDAY_CHOICES } from "./schedule/choices";
 import { ProtectedOutletsNotice } from "./schedule/ProtectedOutletsNotice";
@@ -25,11 +30,21 @@ const NEW_SCHEDULE: ScheduleInput = {
 };
 
 export function ScheduleEditor(): ReactElement {
+  const { t } = useTranslation();
   const { stripId, scheduleId } = useRouteParams<"ScheduleEditor">();
   const strip = useStripDetails(stripId);
-  // Read once, so that a change on another phone does not replace what is being edited.
-  const [schedule] = useState(() => (scheduleId === undefined ? undefined : getSchedule(stripId, scheduleId)));
-  return strip ? <ScheduleForm strip={strip} schedule={schedule} /> : <MissingStripScreen />;
+  const storedSchedule = useSchedules(stripId).data?.find(({ id }) => id === scheduleId);
+  // Kept as first read, so that neither a deletion nor a change on another phone replaces what is being edited.
+  const [schedule, setSchedule] = useState(storedSchedule);
+  if (storedSchedule && !schedule) setSchedule(storedSchedule);
+
+  if (!strip) return <MissingStripScreen />;
+  if (schedule || scheduleId === undefined) return <ScheduleForm strip={strip} schedule={schedule} />;
+  return (
+    <Screen title={t("schedules.editor.editTitle")}>
+      <Shimmer />
+    </Screen>
+  );
 }
 
 function ScheduleForm({ strip, schedule }: { strip: StripDetails; schedule: Schedule | undefined }): ReactElement {
@@ -51,7 +66,12 @@ function ScheduleForm({ strip, schedule }: { strip: StripDetails; schedule: Sche
       <Screen
         title={t(schedule ? "schedules.editor.editTitle" : "schedules.editor.newTitle")}
         subtitle={isolateName(strip.name)}
-        footer={<form.SaveButton />}
+        footer={
+          <>
+            <FirstFieldError />
+            <form.SaveButton />
+          </>
+        }
       >
         <TimeZoneNotice strip={strip} />
         <form.AppField name="time">
@@ -97,5 +117,19 @@ function ScheduleForm({ strip, schedule }: { strip: StripDetails; schedule: Sche
         )}
       </Screen>
     </form.AppForm>
+  );
+}
+
+/** Says why a save was blocked, since the field at fault may be scrolled out of view. The field itself announces it. */
+function FirstFieldError(): ReactElement | null {
+  const error: string | undefined = useStore(
+    useFormContext().store,
+    (state: AnyFormState) => Object.values(state.fieldMeta).flatMap((meta) => meta?.errors ?? [])[0],
+  );
+  if (error === undefined) return null;
+  return (
+    <Text aria-hidden variant="caption" color={colors.error} isCentered>
+      {error}
+    </Text>
   );
 }

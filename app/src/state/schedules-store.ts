@@ -22,10 +22,6 @@ export function useSchedules(stripId: string): Resource<Schedule[]> {
   return schedulesStore.useResource(stripId);
 }
 
-export function getSchedule(stripId: string, scheduleId: string): Schedule | undefined {
-  return schedulesStore.getData(stripId)?.find(({ id }) => id === scheduleId);
-}
-
 /** The outlets that an enabled schedule or an active timer targets. */
 export function useScheduledOutletIndexes(stripId: string): number[] {
   const { data: schedules } = useSchedules(stripId);
@@ -49,7 +45,7 @@ async function storeSavedSchedule(stripId: string, request: Promise<Schedule>): 
     if (!(error instanceof ApiError) || error.conflictId === undefined) throw error;
     // The other schedule may have just been saved on another phone.
     await schedulesStore.reload(stripId);
-    const otherSchedule = getSchedule(stripId, error.conflictId);
+    const otherSchedule = schedulesStore.getData(stripId)?.find(({ id }) => id === error.conflictId);
     throw otherSchedule ? new ScheduleClashError(otherSchedule) : error;
   }
 }

@@ -2,7 +2,7 @@ import Globe from "lucide-react-native/icons/globe";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { describeTimeZone, formatUtcOffset } from "../../editors/strip/time-zone-choices";
-import { useServerTimeMs } from "../../state/server-time";
+import { differsFromPhoneZone, useServerTimeMs } from "../../state/server-time";
 import type { StripDetails } from "../../state/strips-store";
 import { useTimeZones } from "../../state/time-zones-store";
 import { formatClockTime } from "../../text/schedule-text";
@@ -11,8 +11,7 @@ import { Notice } from "../../ui/Notice";
 /** Shown while the strip's clocks read differently from the phone's. */
 export function TimeZoneNotice({ strip }: { strip: StripDetails }): ReactElement | null {
   const nowMs = useServerTimeMs();
-  const isInOtherZone = strip.utcOffsetMinutes !== -new Date(nowMs).getTimezoneOffset();
-  return isInOtherZone ? <OtherZoneNotice strip={strip} nowMs={nowMs} /> : null;
+  return differsFromPhoneZone(strip.utcOffsetMinutes, nowMs) ? <OtherZoneNotice strip={strip} nowMs={nowMs} /> : null;
 }
 
 // A component of its own, so that the list of zones is loaded only when it is needed.
