@@ -13,7 +13,8 @@ export interface Credentials {
   onRejected: () => void;
 }
 
-const client = create({ timeout: REQUEST_TIMEOUT_MS });
+// In a browser, axios would otherwise delay every request past its frame to look for an XSRF cookie. The API has none.
+const client = create({ timeout: REQUEST_TIMEOUT_MS, withXSRFToken: false });
 let credentials: Credentials | null = null;
 
 export function setCredentials(nextCredentials: Credentials | null): void {

@@ -109,7 +109,7 @@ export function HomeList({ strips, locations }: { strips: StripDetails[]; locati
         // Small batches keep each task short, and a small window keeps most reports from redrawing anything.
         initialNumToRender={6}
         maxToRenderPerBatch={2}
-        windowSize={5}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={listContentStyles.wide}
         ListHeaderComponent={header}
