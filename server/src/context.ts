@@ -1,8 +1,8 @@
 import type { Router } from "express";
 import type { Logger } from "pino";
-import type { Sequelize } from "sequelize";
 import type { Clock } from "./clock.ts";
 import type { ProcessHints } from "./cluster/process-hints.ts";
+import type { DatabasePools } from "./db/database.ts";
 import type { EventBus } from "./events.ts";
 import type { JobScheduler } from "./jobs.ts";
 import type { LiveChannel } from "./live/live-channel.ts";
@@ -10,11 +10,10 @@ import type { Settings } from "./settings.ts";
 import type { StripModels } from "./strips/models.ts";
 
 /** What every feature is given. */
-export interface ServerContext {
+export interface ServerContext extends Pick<DatabasePools, "database" | "commandDatabase"> {
   settings: Settings;
   clock: Clock;
   logger: Logger;
-  database: Sequelize;
   models: StripModels;
   events: EventBus;
   jobs: JobScheduler;

@@ -11,7 +11,7 @@ import type { Clock } from "./clock.ts";
 import { connectClusterAdapter } from "./cluster/cluster-adapter.ts";
 import { ProcessHints } from "./cluster/process-hints.ts";
 import type { ServerContext } from "./context.ts";
-import { createDatabasePool } from "./db/database.ts";
+import { createDatabasePools } from "./db/database.ts";
 import { migrateDatabase } from "./db/migrate.ts";
 import { LOCK_CHECK_INTERVAL_MS, ProcessLock } from "./db/process-lock.ts";
 import { startEnergy } from "./energy/energy.ts";
@@ -50,7 +50,7 @@ export interface RunningServer {
 
 type Cleanup = () => Promise<unknown>;
 
-async function startParts(
+async function startComponents(
   dependencies: ServerDependencies,
   addCleanup: (cleanup: Cleanup) => void,
 ): Promise<Omit<RunningServer, "close">> {
@@ -60,14 +60,15 @@ async function startParts(
   const httpServer = createHttpServer(app, settings.tls);
   const io = createLiveServer(httpServer);
 
-  const { database, abortConnections } = createDatabasePool(settings.databaseUrl);
+  const pools = createDatabasePools(settings.databaseUrl);
+  const { database, commandDatabase } = pools;
   const processLock = new ProcessLock(settings, () => {
-    abortConnections();
+    pools.abortConnections();
     // Phones read their strips again and are refused, so they stop showing the last states as live.
     io.local.emit("changed", { resource: "strips" });
   });
   addCleanup(() => processLock.release());
-  addCleanup(() => database.close());
+  addCleanup(() => pools.close());
   await processLock.acquire();
   const jobs = new JobScheduler(clock, logger);
   addCleanup(() => jobs.stopJobs());
@@ -83,6 +84,7 @@ async function startParts(
     clock,
     logger,
     database,
+    commandDatabase,
     models,
     events: new EventEmitter(),
     jobs,
@@ -131,7 +133,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ru
   }
 
   try {
-    return { ...(await startParts(dependencies, (cleanup) => cleanups.push(cleanup))), close };
+    return { ...(await startComponents(dependencies, (cleanup) => cleanups.push(cleanup))), close };
   } catch (error) {
     await close();
     throw error;

@@ -1,6 +1,6 @@
 import { serialSchema } from "@qabas/contract";
 import { runCommandLine } from "./command-line.ts";
-import { createDatabasePool, isDatabaseOutage } from "./db/database.ts";
+import { createDatabasePools, isDatabaseOutage } from "./db/database.ts";
 import { StartupError } from "./settings.ts";
 import { defineStripModels } from "./strips/models.ts";
 
@@ -8,14 +8,14 @@ import { defineStripModels } from "./strips/models.ts";
 await runCommandLine(async (settings) => {
   const serial = serialSchema.safeParse(process.argv[2]).data;
   if (!serial) throw new StartupError("usage: npm run release-serial -- SERIAL");
-  const { database } = createDatabasePool(settings.databaseUrl);
+  const pools = createDatabasePools(settings.databaseUrl);
   try {
-    const rowCount = await defineStripModels(database).Strip.destroy({ where: { serial } });
+    const rowCount = await defineStripModels(pools.database).Strip.destroy({ where: { serial } });
     if (rowCount === 0) throw new StartupError(`no account holds ${serial}`);
     console.log(`Released ${serial}, and deleted its outlets, schedules, timers and history.`);
   } catch (error) {
     throw isDatabaseOutage(error) ? new StartupError("cannot connect to PostgreSQL at DATABASE_URL") : error;
   } finally {
-    await database.close();
+    await pools.close();
   }
 });

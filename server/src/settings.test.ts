@@ -32,6 +32,7 @@ test.each([
   [{ HOST: "0.0.0.0", TRUST_PROXY: "false" }, /not loopback: set TLS_CERT_FILE/],
   [{ TRUST_PROXY: "1" }, /GATEWAY_URL is required/],
   [{ ...BEHIND_PROXY, GATEWAY_PLAIN_URL: "mqtt://qabas.example:1883" }, /requires MQTT_PORT/],
+  [{ ...BEHIND_PROXY, GATEWAY_PLAIN_URL: "mqtt://qabas.example:1883", MQTT_PORT: "1883" }, /requires TLS_CERT_FILE/],
   [{ TLS_CERT_FILE: "missing.pem" }, /^TLS_CERT_FILE: cannot read/],
   [{ SMTP_URL: "smtp://localhost" }, /requires MAIL_FROM/],
 ])("%j is refused with its cause", (environment, expectedMessage) => {

@@ -87,6 +87,9 @@ function findConflict(values: Environment): string | null {
   if (isPublic && values.GATEWAY_PLAIN_URL && values.MQTT_PORT === undefined) {
     return "GATEWAY_PLAIN_URL requires MQTT_PORT when HOST is not loopback";
   }
+  if (values.TRUST_PROXY && !hasTls && values.GATEWAY_PLAIN_URL && values.GATEWAY_URL?.startsWith("mqtts:")) {
+    return "GATEWAY_PLAIN_URL requires TLS_CERT_FILE: MQTT_PORT cannot tell the proxy's connections from plain ones";
+  }
   return null;
 }
 

@@ -4,6 +4,7 @@ import { addCommandRoutes } from "./commands/command-routes.ts";
 import { CommandService } from "./commands/command-service.ts";
 import type { ServerContext } from "./context.ts";
 import { startGateway } from "./gateway/gateway.ts";
+import { limitAccountConcurrency } from "./http/account-concurrency.ts";
 import { LinkRegistry } from "./links/link-registry.ts";
 import { StateWriter } from "./links/state-writer.ts";
 import { StripSessions } from "./links/strip-sessions.ts";
@@ -17,10 +18,12 @@ import { PairingService } from "./pairings/pairing-service.ts";
 import { addRunRoutes } from "./runs/run-routes.ts";
 import { RunService } from "./runs/run-service.ts";
 import { markSilentStripsOffline } from "./strips/offline-sweep.ts";
+import { purgeDeletedStripHistory } from "./strips/purge-history.ts";
 import { addStripRoutes } from "./strips/strip-routes.ts";
 
 const COMMAND_EXPIRY_INTERVAL_MS = 250;
 const OFFLINE_SWEEP_INTERVAL_MS = 1000;
+const PURGE_INTERVAL_MS = 1000;
 
 interface SwitchingCore {
   runs: RunService;
@@ -37,10 +40,10 @@ export async function startSwitchingCore(context: ServerContext, router: Router)
   const modes = new ModeStore(context);
   const Pairing = definePairingModel(context.database);
 
-  // What fell due while no server was running is settled before anyone can read it.
+  // Timeouts that elapsed while no server was running are applied before the first request.
   await commands.expireCommands();
   await markSilentStripsOffline(context);
-  // Both sweeps flush first: what strips said during a database outage counts ahead of their apparent silence.
+  // Both sweeps flush first: acks and reports queued during a database outage take precedence over timeouts.
   context.jobs.scheduleJob("expire commands", COMMAND_EXPIRY_INTERVAL_MS, async () => {
     await writer.flush();
     await commands.expireCommands();
@@ -49,12 +52,18 @@ export async function startSwitchingCore(context: ServerContext, router: Router)
     await writer.flush();
     await markSilentStripsOffline(context);
   });
+  context.jobs.scheduleJob("purge deleted strips", PURGE_INTERVAL_MS, () => purgeDeletedStripHistory(context.database));
 
   const gateway = await startGateway(context, new LinkRegistry(context, sessions, Pairing));
   const gatewayAddresses = resolveGatewayAddresses(context.settings, gateway);
+  if (gateway.mqttPort === null && gateway.mqttsPort === null) {
+    context.logger.warn("this process accepts no strip connections: set MQTT_PORT or TLS_CERT_FILE");
+  }
 
   addCommandRoutes(context, router, commands);
   addRunRoutes(context, router, runs, modes);
+  // Applies to every route added after this line. Commands and runs never wait behind other requests.
+  router.use(limitAccountConcurrency());
   addStripRoutes(context, router);
   addPairingRoutes(context, router, new PairingService(context, Pairing, gatewayAddresses));
   addLocationRoutes(context, router);

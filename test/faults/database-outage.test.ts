@@ -4,6 +4,7 @@ import { startDatabaseProxy } from "../support/database-proxy.ts";
 import { connectPhone, createApiClient, createTestDatabase, pairStrip, registerAccount } from "../support/index.ts";
 import { startTestServer, waitUntil } from "../support/index.ts";
 import { pairManualStrip } from "../support/manual-strip.ts";
+import { TestPhone } from "../support/phone.ts";
 
 describe.each(["false", "true"])("with CLUSTER=%s", async (CLUSTER) => {
   const database = await createTestDatabase();
@@ -29,7 +30,7 @@ describe.each(["false", "true"])("with CLUSTER=%s", async (CLUSTER) => {
     await database.drop();
   });
 
-  test("the health check fails while the database is away", async () => {
+  test("the health check fails while the database is unavailable", async () => {
     proxy.setMode("refuse");
     await expect.poll(readHealth).toBe(503);
   });
@@ -68,6 +69,27 @@ describe.each(["false", "true"])("with CLUSTER=%s", async (CLUSTER) => {
     await restoreDatabase();
     expect((await phone.waitForEvent("ack")).payload).toEqual({ cmdId: command.id, ok: true });
     expect(await waitForOutcome(account, command)).toBe("acked");
+  });
+
+  test("an ack is announced when an earlier write of it committed without an answer", async () => {
+    const account = await registerAccount(server);
+    const strip = await pairManualStrip(account);
+    const phone = await connectPhone(account);
+    const command = await sendCommand(account, strip, 0, true);
+    await waitUntil("the command has arrived", () => strip.device.commands.length);
+    await server.query("UPDATE commands SET status = 'acked' WHERE id = $1", [command.id]);
+    await strip.device.sendAck(command.id);
+    expect((await phone.waitForEvent("ack")).payload.cmdId).toBe(command.id);
+  });
+
+  test("a socket.io client that connects during the outage reconnects by itself", async () => {
+    const account = await registerAccount(server);
+    proxy.setMode("refuse");
+    await waitUntil("the outage is noticed", async () => (await readHealth()) === 503);
+    const phone = new TestPhone(account, {});
+    await new Promise((resolve) => phone.socket.io.once("reconnect_attempt", resolve));
+    await restoreDatabase();
+    await expect.poll(() => phone.snapshots).toHaveLength(1);
   });
 
   test("a button press during the outage is stored when the database returns", async () => {

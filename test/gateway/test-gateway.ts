@@ -36,7 +36,11 @@ export async function startTestGateway(settings: Partial<GatewayContext["setting
   const clock = new TestClock();
   const logger = pino({}, { write: (line) => logLines.push(JSON.parse(line)) });
   const gateway = await startGateway(
-    { settings: { host: HOST, mqttPort: 0, mqttsPort: 0, tls: null, ...settings }, clock, logger },
+    {
+      settings: { host: HOST, mqttPort: 0, mqttsPort: 0, tls: null, gatewayPlainUrl: null, ...settings },
+      clock,
+      logger,
+    },
     handlers,
   );
   onTestFinished(() => gateway.close());

@@ -30,6 +30,15 @@ describe("a schedule", () => {
     expect(strip.device.relays).toEqual([true, false, true, false]);
   });
 
+  it("does not fire again that day when its strip moves to a zone further west", async () => {
+    const { account, strip, addSchedule, listSchedules } = await setUpStrip();
+    await addSchedule();
+    await server.clock.setTime(DUE_AT);
+    await expect.poll(listSchedules).toMatchObject([{ lastResult: "ok" }]);
+    await account.patch(`/api/strips/${strip.id}`, { timeZone: "Atlantic/Cape_Verde" });
+    expect(await listSchedules()).toMatchObject([{ nextRunAt: "2027-01-11T08:00:00.000Z" }]);
+  });
+
   it("does not fire once disabled or deleted", async () => {
     const { account, addSchedule, listSchedules, listCommands } = await setUpStrip();
     await account.patch(`/api/schedules/${(await addSchedule({ outletIndexes: [0] })).id}`, { enabled: false });

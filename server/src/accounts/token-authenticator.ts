@@ -35,8 +35,8 @@ export interface TokenAuthenticator {
 export function createTokenAuthenticator({
   settings,
   clock,
-  database,
-}: Pick<ServerContext, "settings" | "clock" | "database">): TokenAuthenticator {
+  commandDatabase: database,
+}: Pick<ServerContext, "settings" | "clock" | "commandDatabase">): TokenAuthenticator {
   // In a cluster another process can end a session, so only the database knows.
   const cache = settings.cluster ? null : new LRUCache<string, ActiveSession>({ max: MAXIMUM_CACHED_SESSIONS });
   const userIdsInvalidatedDuringQuery = new Set<string>();

@@ -14,7 +14,7 @@ interface Hints {
 
 /**
  * Messages to every process, this one included, through socket.io's adapter. A hint may be lost,
- * so it only ever hastens what the database decides.
+ * so it only prompts a read: the database stays authoritative.
  */
 export class ProcessHints {
   private readonly localHints = new EventEmitter();

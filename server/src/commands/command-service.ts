@@ -29,10 +29,10 @@ export class CommandService {
     private readonly context: ServerContext,
     private readonly deliverCommand: (command: StoredCommand) => void,
   ) {
-    this.insertCommand = createBatcher((requests) => insertCommands(context.database, requests));
+    this.insertCommand = createBatcher((requests) => insertCommands(context.commandDatabase, requests));
   }
 
-  /** Stores the command and then sends it. A repeated request returns the stored command and sends nothing. */
+  /** Stores the command and then sends it. A repeated request returns the stored command. */
   async submitCommand(request: CommandRequest): Promise<StoredCommand> {
     if (hasExpired(request)) return this.findRepeatOrRefuse(request, "expired");
     const result = await this.insertCommand(request);
@@ -57,8 +57,9 @@ export class CommandService {
 
   /** Ends overdue commands that no connection is ending: their strip is disconnected, or their process died. */
   async expireCommands(): Promise<void> {
-    const { database, clock, live } = this.context;
-    for (const { id, stripId } of await expireOverdueCommands(database, clock.now())) live.sendTimeout(id, stripId);
+    const { commandDatabase, clock, live } = this.context;
+    for (const { id, stripId } of await expireOverdueCommands(commandDatabase, clock.now()))
+      live.sendTimeout(id, stripId);
   }
 
   private async findRepeatOrRefuse(request: CommandRequest, refusal: Refusal | "expired"): Promise<StoredCommand> {
@@ -69,6 +70,8 @@ export class CommandService {
       stored.outletIndex === request.outletIndex &&
       stored.action === request.action;
     if (!isRepeat) throw createRefusalError("id_taken");
+    // The first request may have failed after its insert committed. A command already delivered is ignored.
+    if (stored.status === "pending") this.deliverCommand(stored);
     return stored;
   }
 }

@@ -3,13 +3,19 @@ import { ConnectionError, DatabaseError, Sequelize } from "sequelize";
 
 export const CONNECT_TIMEOUT_MS = 3000;
 
-export interface DatabasePool {
+/** A cascading delete locks rows in no fixed order, so it can deadlock with a batched write. */
+export const DEADLOCK_RETRY = { max: 3, match: [/deadlock detected/] };
+
+export interface DatabasePools {
   database: Sequelize;
+  /** Connections reserved for the command path, so that slow requests and jobs cannot delay a tap. */
+  commandDatabase: Sequelize;
   /** Fails every statement in flight. Without it, a database that stops answering would hang them for minutes. */
   abortConnections(): void;
+  close(): Promise<void>;
 }
 
-export function createDatabasePool(databaseUrl: string): DatabasePool {
+export function createDatabasePools(databaseUrl: string): DatabasePools {
   const sockets = new Set<Socket>();
 
   function createSocket(): Socket {
@@ -18,21 +24,30 @@ export function createDatabasePool(databaseUrl: string): DatabasePool {
     return socket.once("close", () => sockets.delete(socket));
   }
 
-  const database = new Sequelize(databaseUrl, {
-    logging: false,
-    define: { underscored: true, timestamps: false },
-    pool: { max: 10, acquire: 10_000 },
-    // A cascading delete locks rows in no fixed order, so it can deadlock with a batched write.
-    retry: { max: 3, match: [/deadlock detected/] },
-    dialectOptions: {
-      stream: createSocket,
-      keepAlive: true,
-      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-      // Frees the row locks of a process that died without closing its connections.
-      idle_in_transaction_session_timeout: 30_000,
-    },
-  });
-  return { database, abortConnections: () => sockets.forEach((socket) => socket.destroy()) };
+  function createPool(connectionCount: number): Sequelize {
+    return new Sequelize(databaseUrl, {
+      logging: false,
+      define: { underscored: true, timestamps: false },
+      pool: { max: connectionCount, acquire: 10_000 },
+      retry: DEADLOCK_RETRY,
+      dialectOptions: {
+        stream: createSocket,
+        keepAlive: true,
+        connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+        // Frees the row locks of a process that died without closing its connections.
+        idle_in_transaction_session_timeout: 30_000,
+      },
+    });
+  }
+
+  const database = createPool(8);
+  const commandDatabase = createPool(4);
+  return {
+    database,
+    commandDatabase,
+    abortConnections: () => sockets.forEach((socket) => socket.destroy()),
+    close: async () => void (await Promise.all([database.close(), commandDatabase.close()])),
+  };
 }
 
 /** Whether `error` means that PostgreSQL could not be reached, rather than that it rejected a statement. */

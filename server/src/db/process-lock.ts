@@ -10,7 +10,7 @@ const LOCK_NOT_AVAILABLE = "55P03";
 
 /**
  * An advisory lock on a dedicated connection: exclusive, or shared with `CLUSTER=true`.
- * Checking that connection is also how the server learns that PostgreSQL is away, and that it is back.
+ * Checking that connection is also how the server detects the start and end of a database outage.
  */
 export class ProcessLock {
   private client: pg.Client | null = null;

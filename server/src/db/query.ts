@@ -1,5 +1,6 @@
 import type { Client } from "pg";
 import { DatabaseError, QueryTypes, type Sequelize, type Transaction } from "sequelize";
+import { DEADLOCK_RETRY } from "./database.ts";
 
 /** Runs hand-written SQL with `$1`-style parameters and returns its rows. */
 export function queryRows<Row extends object>(
@@ -20,11 +21,14 @@ export async function queryPrepared<Row extends object>(
   name: string,
   sql: string,
   parameters: unknown[],
+  attempt = 1,
 ): Promise<Row[]> {
   const connection = (await database.connectionManager.getConnection({ type: "write" })) as Client;
   try {
     return (await connection.query<Row>({ name, text: sql, values: parameters })).rows;
   } catch (error) {
+    const isDeadlock = DEADLOCK_RETRY.match.some((pattern) => pattern.test(String(error)));
+    if (isDeadlock && attempt < DEADLOCK_RETRY.max) return queryPrepared(database, name, sql, parameters, attempt + 1);
     throw new DatabaseError(Object.assign(error as Error, { sql }));
   } finally {
     database.connectionManager.releaseConnection(connection);

@@ -16,8 +16,8 @@ const FLOOD_COOLDOWN_MS = 2000;
 interface BrokerOptions {
   clock: Clock;
   logger: Logger;
-  /** Without a TLS listener, a proxy terminates TLS and every connection arrives unencrypted. */
-  hasTlsListener: boolean;
+  /** False when the plain port serves only a proxy that terminates TLS. */
+  refusesTlsLoginsOnPlainPort: boolean;
 }
 
 interface Broker {
@@ -39,7 +39,7 @@ function createRefusal(reason: keyof typeof CONNACK_CODES): AuthenticateError {
 
 /** Runs MQTT on accepted sockets, and keeps at most one connection per login. */
 export async function startBroker(options: BrokerOptions, handlers: GatewayHandlers): Promise<Broker> {
-  const { clock, logger, hasTlsListener } = options;
+  const { clock, logger, refusesTlsLoginsOnPlainPort } = options;
   const connectionContext = { clock, logger, handlers };
   const peers = new Map<Client | null, Peer>();
   const peersByUsername = new Map<string, Peer>();
@@ -50,7 +50,8 @@ export async function startBroker(options: BrokerOptions, handlers: GatewayHandl
     await cooldownsByUsername.get(username);
     const login = await handlers.authenticate(username, password);
     if (!login) return createRefusal("badLogin");
-    if (login.encrypted && hasTlsListener && !(client.conn instanceof TLSSocket)) return createRefusal("notAuthorized");
+    if (login.encrypted && refusesTlsLoginsOnPlainPort && !(client.conn instanceof TLSSocket))
+      return createRefusal("notAuthorized");
     const peer = peers.get(client);
     if (peer) peer.login = login;
     return null;

@@ -14,7 +14,7 @@ const LISTEN_BACKLOG = 4096;
 const SOCKET_OPTIONS = { noDelay: true, keepAlive: true, keepAliveInitialDelay: 120_000 };
 
 export interface GatewayContext {
-  settings: Pick<Settings, "host" | "mqttPort" | "mqttsPort" | "tls">;
+  settings: Pick<Settings, "host" | "mqttPort" | "mqttsPort" | "tls" | "gatewayPlainUrl">;
   clock: Clock;
   logger: Logger;
 }
@@ -35,7 +35,8 @@ function createTlsWrapper(tls: NonNullable<Settings["tls"]>): (tcpSocket: Socket
 /** Opens the MQTT listeners. When one cannot be opened, it rejects and leaves nothing open. */
 export async function startGateway(context: GatewayContext, handlers: GatewayHandlers): Promise<Gateway> {
   const { settings, clock, logger } = context;
-  const broker = await startBroker({ clock, logger, hasTlsListener: settings.tls !== null }, handlers);
+  const refusesTlsLoginsOnPlainPort = settings.tls !== null || settings.gatewayPlainUrl !== null;
+  const broker = await startBroker({ clock, logger, refusesTlsLoginsOnPlainPort }, handlers);
   const servers: Server[] = [];
 
   async function openListener(port: number, wrapSocket: (tcpSocket: Socket) => Socket): Promise<number> {

@@ -1,7 +1,7 @@
 import compression from "compression";
 import express, { Router, type RequestHandler } from "express";
 
-/** Serves an exported web app. Scripts and assets have content hashes in their names, so they are cached for good. */
+/** Serves an exported web app. Scripts and assets have content hashes in their names, so they are immutable. */
 export function createWebHandler(directory: string): RequestHandler {
   return Router()
     .use(compression())

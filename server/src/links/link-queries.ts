@@ -1,7 +1,7 @@
 import type { Sequelize } from "sequelize";
 import { queryPrepared } from "../db/query.ts";
 import type { StripInfo, StripLogin } from "../gateway/types.ts";
-import type { LiveState } from "../strips/live-state.ts";
+import type { StoredLiveState } from "../strips/live-state.ts";
 
 export interface HeldStrip extends StripInfo {
   id: string;
@@ -11,18 +11,18 @@ export interface HeldStrip extends StripInfo {
 
 export interface AcquiredStrip {
   strip: HeldStrip;
-  state: LiveState;
+  state: StoredLiveState;
 }
 
 export type LoginRow = StripLogin & { secretHash: string };
 
-const LOGIN_COLUMNS = `username, secret_hash AS "secretHash", protocol, topic, serial, encrypted`;
+const LOGIN_SELECT_LIST = `username, secret_hash AS "secretHash", protocol, topic, serial, encrypted`;
 
 // A pairing that has reached a strip no longer counts: its login lives and dies with the strip's row.
 const READ_LOGINS_SQL = `
-  SELECT ${LOGIN_COLUMNS} FROM strips WHERE username = ANY ($1)
+  SELECT ${LOGIN_SELECT_LIST} FROM strips WHERE username = ANY ($1)
   UNION ALL
-  SELECT ${LOGIN_COLUMNS} FROM pairings WHERE username = ANY ($1) AND strip_id IS NULL AND expires_at > $2`;
+  SELECT ${LOGIN_SELECT_LIST} FROM pairings WHERE username = ANY ($1) AND strip_id IS NULL AND expires_at > $2`;
 
 const ACQUIRE_STRIPS_SQL = `
   WITH locked AS (

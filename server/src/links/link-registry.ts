@@ -22,8 +22,8 @@ export class LinkRegistry implements GatewayHandlers, LinkOwner {
     private readonly sessions: StripSessions,
     private readonly Pairing: PairingModel,
   ) {
-    const { database, clock, events, hints, jobs } = context;
-    this.readLogin = createBatcher((usernames) => readLogins(database, usernames, clock.now()));
+    const { commandDatabase, clock, events, hints, jobs } = context;
+    this.readLogin = createBatcher((usernames) => readLogins(commandDatabase, usernames, clock.now()));
 
     events.on("accountDeleted", ({ userId }) => hints.broadcast("accountDeleted", userId));
     hints.addListener("accountDeleted", (userId) => this.resetLinks((handler) => handler.userId === userId));

@@ -5,6 +5,8 @@ import { storeUpdates, type StateUpdate, type StoredUpdate } from "./store-updat
 
 // Readings that change no outlet wait for this interval, so that many share one commit. It also retries failures.
 const FLUSH_INTERVAL_MS = 100;
+// Bounds the memory that one strip takes during a database outage. Its latest state is always kept.
+const MAXIMUM_REQUEUED_CHANGES = 100;
 
 type StateSource = Pick<StateUpdate, "strip" | "state">;
 
@@ -14,7 +16,7 @@ interface QueuedUpdate extends Pick<StateUpdate, "outcomes" | "outletChanges"> {
   hasStateChange: boolean;
 }
 
-/** Stores what strips state, and only then tells phones and listeners. Holds it while the database is away. */
+/** Stores strip states and outcomes, then notifies phones and listeners. Queues them during a database outage. */
 export class StateWriter {
   private queuedUpdates = new Map<StateSource, QueuedUpdate>();
   private isFlushRequested = false;
@@ -54,7 +56,7 @@ export class StateWriter {
     this.queuedUpdates = new Map();
     const updates = [...batch].map(([{ strip, state }, queued]) => ({ strip, state, ...queued }));
 
-    const rows = await storeUpdates(this.context.database, updates).catch((error: unknown) => {
+    const rows = await storeUpdates(this.context.commandDatabase, updates).catch((error: unknown) => {
       for (const [source, queued] of batch) this.requeueUpdate(source, queued);
       throw error;
     });
@@ -71,7 +73,7 @@ export class StateWriter {
   private requeueUpdate(source: StateSource, failed: QueuedUpdate): void {
     const update = this.queueUpdate(source);
     update.outcomes = [...failed.outcomes, ...update.outcomes];
-    update.outletChanges = [...failed.outletChanges, ...update.outletChanges];
+    update.outletChanges = [...failed.outletChanges, ...update.outletChanges].slice(-MAXIMUM_REQUEUED_CHANGES);
     update.hasReport ||= failed.hasReport;
     update.hasStateChange ||= failed.hasStateChange;
   }

@@ -23,6 +23,8 @@ export interface StoredUpdate {
 }
 
 // Rows are locked in id order, as when strips are acquired, so that the two statements cannot deadlock.
+// A batch whose commit was not confirmed is sent again, so an ack matches its own earlier write and an event is
+// inserted once. A timeout does not match itself: the expiry job may have stored and announced it.
 const STORE_UPDATES_SQL = `
   WITH input AS MATERIALIZED (
     SELECT * FROM json_to_recordset($1) AS (
@@ -42,7 +44,8 @@ const STORE_UPDATES_SQL = `
   ), ended AS (
     UPDATE commands SET status = outcome.status, acked_at = to_timestamp("ackedAt" / 1000)
     FROM json_to_recordset($2) AS outcome (position integer, "userId" uuid, id text, status text, "ackedAt" float8)
-    WHERE commands.user_id = "userId" AND commands.id = outcome.id AND commands.status || '' = 'pending'
+    WHERE commands.user_id = "userId" AND commands.id = outcome.id
+      AND commands.status IN ('pending', nullif(outcome.status, 'timeout'))
       AND position = ANY (ARRAY(SELECT position FROM stored))
     RETURNING position, commands.id
   ), logged AS (
@@ -50,9 +53,13 @@ const STORE_UPDATES_SQL = `
     SELECT strip_id, last_seen_at, 'cameOnline', NULL, NULL FROM stored WHERE online AND NOT was_online
     UNION ALL
     SELECT "stripId", to_timestamp("occurredAt" / 1000), cause, "outletIndex", state
-    FROM json_to_recordset($3) AS (
+    FROM json_to_recordset($3) AS change (
       position integer, "stripId" uuid, "occurredAt" float8, cause text, "outletIndex" integer, state text
-    ) WHERE position = ANY (ARRAY(SELECT position FROM stored))
+    ) WHERE position = ANY (ARRAY(SELECT position FROM stored)) AND (
+      SELECT count(*) FROM strip_events
+      WHERE strip_id = "stripId" AND occurred_at = to_timestamp("occurredAt" / 1000)
+        AND outlet_index = "outletIndex" AND state = change.state
+    ) = 0
   )
   SELECT position, revision, online, was_online AS "wasOnline", coalesce(ids, '[]') AS "endedCommandIds"
   FROM stored LEFT JOIN (SELECT position, json_agg(id) AS ids FROM ended GROUP BY position) AS grouped USING (position)`;
@@ -66,7 +73,9 @@ export function storeUpdates(database: Sequelize, updates: StateUpdate[]): Promi
     position,
     stripId: strip.id,
     epoch: strip.epoch,
-    ...state,
+    lastSeenAt: state.lastSeenAt,
+    watts: state.watts,
+    outlets: state.outlets,
   }));
   const outcomes = updates.flatMap((update, position) =>
     update.outcomes.map((outcome) => ({ position, userId: update.strip.userId, ...outcome })),

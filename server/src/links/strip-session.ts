@@ -1,9 +1,9 @@
-import { TIMINGS, type CommandSource } from "@qabas/contract";
+import type { CommandSource } from "@qabas/contract";
 import { CommandDispatcher, type EndedCommand } from "../commands/command-dispatcher.ts";
 import type { ServerContext } from "../context.ts";
 import type { OutletChangedEvent } from "../events.ts";
 import type { StripConnection, StripInfo, StripReport } from "../gateway/types.ts";
-import { applyReport, markSeen, type LiveState } from "../strips/live-state.ts";
+import { applyReport, isOfflineAt, markSeen, restoreLiveState, type LiveState } from "../strips/live-state.ts";
 import type { AcquiredStrip, HeldStrip } from "./link-queries.ts";
 import type { StateWriter } from "./state-writer.ts";
 import type { MessageHandler, StripMessage } from "./strip-message.ts";
@@ -14,8 +14,8 @@ export class StripSession implements MessageHandler {
   strip: HeldStrip;
   state: LiveState;
   backlogReadCount = 0;
-  /** Outlets not stated since the strip reconnected or came back online. A change in one happened while it was away. */
-  private unstatedOutletIndexes: number[];
+  /** Outlets not reported since the strip reconnected or came back online. A change in one is `changedWhileAway`. */
+  private unreportedOutletIndexes: number[];
 
   constructor(
     private readonly context: ServerContext,
@@ -25,8 +25,8 @@ export class StripSession implements MessageHandler {
     private readonly onDetach: (session: StripSession) => void,
   ) {
     this.strip = strip;
-    this.state = state;
-    this.unstatedOutletIndexes = [...state.outlets.keys()];
+    this.state = restoreLiveState(state);
+    this.unreportedOutletIndexes = [...state.outlets.keys()];
     this.dispatcher = new CommandDispatcher(strip, connection, context.clock, (ended) => this.endCommand(ended));
   }
 
@@ -37,8 +37,8 @@ export class StripSession implements MessageHandler {
   handleMessage(message: StripMessage): void {
     if (message.kind === "ready") return this.dispatcher.startSending();
 
-    const wasOffline = message.receivedAt - this.state.lastSeenAt > TIMINGS.offlineAfterMs;
-    if (wasOffline) this.unstatedOutletIndexes = [...this.state.outlets.keys()];
+    const wasOffline = isOfflineAt(this.state, message.receivedAt);
+    if (wasOffline) this.unreportedOutletIndexes = [...this.state.outlets.keys()];
     this.state = markSeen(this.state, message.receivedAt);
     const update = this.writer.queueUpdate(this);
 
@@ -86,12 +86,12 @@ export class StripSession implements MessageHandler {
       const cause: OutletChangedEvent["cause"] =
         ackedSource ??
         this.dispatcher.findPendingCommand(outletIndex, state)?.source ??
-        (this.unstatedOutletIndexes.includes(outletIndex) ? "changedWhileAway" : "changedAtStrip");
+        (this.unreportedOutletIndexes.includes(outletIndex) ? "changedWhileAway" : "changedAtStrip");
       const { userId, id: stripId } = this.strip;
       update.outletChanges.push({ userId, stripId, occurredAt: this.state.lastSeenAt, outletIndex, state, cause });
     });
 
-    this.unstatedOutletIndexes = this.unstatedOutletIndexes.filter(
+    this.unreportedOutletIndexes = this.unreportedOutletIndexes.filter(
       (index) => !report.outlets.some((outlet) => outlet.index === index && outlet.on !== undefined),
     );
   }

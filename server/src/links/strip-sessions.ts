@@ -26,13 +26,13 @@ export class StripSessions {
     private readonly context: ServerContext,
     private readonly writer: StateWriter,
   ) {
-    const { database, hints, jobs, settings } = context;
+    const { commandDatabase, hints, jobs, settings } = context;
     this.acquireStrip = createBatcher(async (usernames) => {
       // What a strip's previous connection received must be stored before its epoch ends.
       await writer.flush();
-      return acquireStrips(database, usernames);
+      return acquireStrips(commandDatabase, usernames);
     });
-    this.readBacklog = createBatcher((stripIds) => readCommandBacklogs(database, stripIds));
+    this.readBacklog = createBatcher((stripIds) => readCommandBacklogs(commandDatabase, stripIds));
     this.sendHint = createBatcher(async (stripIds: string[]) => {
       hints.broadcast("stripsChanged", [...new Set(stripIds)]);
       return stripIds;
@@ -42,7 +42,7 @@ export class StripSessions {
     jobs.scheduleJob("resend commands", COMMAND_TICK_INTERVAL_MS, () => this.advanceCommands());
     if (settings.cluster) {
       jobs.scheduleJob("recover lost hints", LOST_HINT_INTERVAL_MS, async () =>
-        this.refreshStrips(await readStripIdsWithPendingCommands(database)),
+        this.refreshStrips(await readStripIdsWithPendingCommands(commandDatabase)),
       );
     }
   }

@@ -32,7 +32,12 @@ export function acceptPhoneConnections(context: ServerContext, io: LiveServer, g
         socket.data = caller;
         next();
       },
-      (error) => next(new Error(toErrorBody(error, logger).error.code)),
+      (error) => {
+        const { code } = toErrorBody(error, logger).error;
+        // A socket.io client stops reconnecting after a refusal, but not after a closed transport.
+        if (code === "unauthorized") next(new Error(code));
+        else socket.conn.close();
+      },
     );
   });
 

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { LIMITS, TIMINGS, type StripClaim } from "@qabas/contract";
+import { LIMITS, type StripClaim } from "@qabas/contract";
 import type { ServerContext } from "../context.ts";
 import { createWithinQuota } from "../db/account-quota.ts";
 import { ApiError } from "../http/api-error.ts";
-import { applyReport, createLiveState } from "../strips/live-state.ts";
+import { applyReport, createLiveState, isOfflineAt } from "../strips/live-state.ts";
 import type { OutletRow } from "../strips/models.ts";
 import { getLogin, type PairingModel, type PairingRow } from "./pairing-model.ts";
 
@@ -26,7 +26,7 @@ export async function claimStrip(
   }
   const stripId = randomUUID();
   const state = applyReport(createLiveState(info.outletCount, lastSeenAt.getTime()), pairing.report, info);
-  const online = createdAt.getTime() - state.lastSeenAt <= TIMINGS.offlineAfterMs;
+  const online = !isOfflineAt(state, createdAt.getTime());
   const outletRows = state.outlets.map((_, index) => createOutletRow(stripId, index));
 
   const quota = { model: models.Strip, userId, limit: LIMITS.stripsPerAccount };

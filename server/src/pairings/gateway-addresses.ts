@@ -1,5 +1,5 @@
 import { formatUrl } from "../http/http-server.ts";
-import { StartupError, type Settings } from "../settings.ts";
+import type { Settings } from "../settings.ts";
 
 /** The addresses that strips are given. */
 export interface GatewayAddresses {
@@ -19,6 +19,6 @@ export function resolveGatewayAddresses(
   const listeningPlainUrl = mqttPort === null ? null : formatUrl("mqtt", host, mqttPort);
   const listeningUrl = mqttsPort === null ? listeningPlainUrl : formatUrl("mqtts", host, mqttsPort);
   if (gatewayUrl) return { url: gatewayUrl, plainUrl: gatewayPlainUrl ?? (isTlsUrl(gatewayUrl) ? null : gatewayUrl) };
-  if (!listeningUrl) throw new StartupError("the gateway has no port: set MQTT_PORT or TLS_CERT_FILE");
+  if (!listeningUrl) throw new Error("settings without gatewayUrl must open mqttPort or mqttsPort");
   return { url: listeningUrl, plainUrl: gatewayPlainUrl ?? listeningPlainUrl };
 }

@@ -65,13 +65,13 @@ export class RunService {
     private readonly context: ServerContext,
     private readonly commands: CommandService,
   ) {
-    const { database, clock } = context;
+    const { database, commandDatabase, clock } = context;
     this.readTargets = createBatcher(async (entryLists) => {
       const stripIds = entryLists.flat().map((entry) => entry.stripId);
-      const targets = await readRunTargets(database, stripIds);
+      const targets = await readRunTargets(commandDatabase, stripIds);
       return entryLists.map(() => targets);
     });
-    this.insertRun = createBatcher((rows) => insertRuns(database, rows));
+    this.insertRun = createBatcher((rows) => insertRuns(commandDatabase, rows));
     this.readRun = createBatcher((keys) => readRuns(database, keys, clock.now()));
   }
 

@@ -9,6 +9,7 @@ import {
 import type { ModelStatic, Transaction } from "sequelize";
 import type { ServerContext } from "../context.ts";
 import { ApiError, requireFound } from "../http/api-error.ts";
+import { toLocalTime } from "../strips/local-time.ts";
 import type { StripRow } from "../strips/models.ts";
 import { findOwnedStrip } from "../strips/ownership.ts";
 import { getUtcOffsetMinutes } from "../strips/time-zone.ts";
@@ -94,9 +95,16 @@ export class ScheduleService {
   }
 
   /** Moves the strip's next runs to its new time zone, in the transaction that changes the zone. */
-  async replanSchedules(strip: StripRow, transaction?: Transaction | null): Promise<void> {
+  async replanSchedules(strip: StripRow, previousTimeZone: string, transaction?: Transaction | null): Promise<void> {
     const rows = await this.model.findAll({ where: { stripId: strip.id, enabled: true }, order: ["id"], transaction });
-    for (const row of rows) await row.update({ nextRunAt: this.planNextRun(row, strip) }, { transaction });
+    for (const row of rows) {
+      let nextRun = findNextRun(row, strip.timeZone, this.context.clock.now());
+      // In a zone further west, the time of the last run comes again on the same local date.
+      const lastRunLocalTime = row.lastRunAt && toLocalTime(previousTimeZone, row.lastRunAt.getTime());
+      if (toLocalTime(strip.timeZone, nextRun) === lastRunLocalTime)
+        nextRun = findNextRun(row, strip.timeZone, nextRun);
+      await row.update({ nextRunAt: new Date(nextRun) }, { transaction });
+    }
   }
 
   private planNextRun(input: ScheduleInput, strip: StripRow): Date | null {

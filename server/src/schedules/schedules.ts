@@ -26,7 +26,7 @@ function scheduleFiringJobs(context: ServerContext, runs: RunService): void {
       notifyChanges(await claimSchedules(database, parameters));
       notifyChanges(await claimTimers(database, parameters));
     } catch (error) {
-      // Reports are not stored while the database is away, so strips look offline on its return.
+      // Reports are not stored while the database is unavailable, so strips look offline on its return.
       outageEndedAt = clock.now();
       throw error;
     }
@@ -41,7 +41,8 @@ export function startSchedules(context: ServerContext, routers: ApiRouters, runs
   addScheduleRoutes(routers.authenticated, schedules);
   addTimerRoutes(routers.authenticated, new TimerService(context));
   context.models.Strip.afterUpdate(async (strip, { transaction }) => {
-    if (strip.changed("timeZone")) await schedules.replanSchedules(strip, transaction);
+    const previousTimeZone = strip.changed("timeZone") && strip.previous("timeZone");
+    if (previousTimeZone) await schedules.replanSchedules(strip, previousTimeZone, transaction);
   });
   scheduleFiringJobs(context, runs);
 }

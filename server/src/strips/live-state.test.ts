@@ -42,3 +42,12 @@ test("a message after an outage makes the outlets unknown, and remembers their l
   const state = markSeen(applyReport(createLiveState(1, 0), BOTH_ON, OUTLET_METERS), 120_001);
   expect(state.outlets).toEqual([{ state: "unknown", lastKnownState: "on", watts: null }]);
 });
+
+test.each([OUTLET_METERS, STRIP_METER])("a reading holds for 120 s of reports that have none: %o", (metering) => {
+  let state = applyReport(createLiveState(1, 0), BOTH_ON, metering);
+  const hasReadings = [60_000, 120_000, 180_000].map((time) => {
+    state = applyReport(markSeen(state, time), { outlets: [{ index: 0, on: true }] }, metering);
+    return state.watts !== null;
+  });
+  expect(hasReadings).toEqual([true, true, false]);
+});

@@ -9,26 +9,39 @@ export interface LiveOutlet {
   watts: number | null;
 }
 
-/** What a strip has stated about itself. */
-export interface LiveState {
+/** What a strip has reported about itself. */
+export interface StoredLiveState {
   lastSeenAt: number;
   watts: number | null;
   outlets: LiveOutlet[];
 }
 
+export interface LiveState extends StoredLiveState {
+  /** When each meter last gave a valid reading: by outlet index, or at index 0 for a meter on the whole strip. */
+  meterReadTimes: number[];
+}
+
 type Metering = Pick<StripInfo, "supportsMetering" | "metersOutlets">;
+
+export function restoreLiveState(stored: StoredLiveState): LiveState {
+  return { ...stored, meterReadTimes: stored.outlets.map(() => stored.lastSeenAt) };
+}
 
 export function createLiveState(outletCount: number, lastSeenAt: number): LiveState {
   const outlet: LiveOutlet = { state: "unknown", lastKnownState: "unknown", watts: null };
-  return { lastSeenAt, watts: null, outlets: Array.from({ length: outletCount }, () => outlet) };
+  return restoreLiveState({ lastSeenAt, watts: null, outlets: Array.from({ length: outletCount }, () => outlet) });
 }
 
-/** Records a message. After an outage, nothing stated before it counts as known. */
+export function isOfflineAt({ lastSeenAt }: StoredLiveState, time: number): boolean {
+  return time - lastSeenAt > TIMINGS.offlineAfterMs;
+}
+
+/** Records a message. After an outage, nothing reported before it counts as known. */
 export function markSeen(state: LiveState, receivedAt: number): LiveState {
   const lastSeenAt = Math.max(state.lastSeenAt, receivedAt);
-  if (receivedAt - state.lastSeenAt <= TIMINGS.offlineAfterMs) return { ...state, lastSeenAt };
+  if (!isOfflineAt(state, receivedAt)) return { ...state, lastSeenAt };
   const outlets = state.outlets.map((outlet): LiveOutlet => ({ ...outlet, state: "unknown", watts: null }));
-  return { lastSeenAt, watts: null, outlets };
+  return { ...state, lastSeenAt, watts: null, outlets };
 }
 
 function sumWatts(outlets: LiveOutlet[]): number | null {
@@ -36,22 +49,33 @@ function sumWatts(outlets: LiveOutlet[]): number | null {
   return Math.round(outlets.reduce((total, outlet) => total + (outlet.watts ?? 0), 0) * 1000) / 1000;
 }
 
-/** Merges a full or partial report. An outlet stated off without a reading draws 0 W. */
+/** Merges a full or partial report. An outlet reported off without a reading draws 0 W. */
 export function applyReport(state: LiveState, report: StripReport, metering: Metering): LiveState {
+  const { lastSeenAt } = state;
   const outlets = [...state.outlets];
+  const meterReadTimes = [...state.meterReadTimes];
+
+  // A reading holds until the next, but a meter that keeps giving no valid one must not go on counting energy.
+  function readMeter(meterIndex: number, reading: number | undefined, previous: number | null): number | null {
+    if (reading !== undefined) meterReadTimes[meterIndex] = lastSeenAt;
+    const isCurrent = lastSeenAt - (meterReadTimes[meterIndex] ?? 0) <= TIMINGS.offlineAfterMs;
+    return isCurrent ? (reading ?? previous) : null;
+  }
+
   for (const { index, on, watts } of report.outlets) {
     const outlet = outlets[index];
     if (!outlet) continue;
     outlets[index] = {
       state: on === undefined ? outlet.state : toAction(on),
       lastKnownState: on === undefined ? outlet.lastKnownState : toAction(on),
-      watts: metering.metersOutlets ? (watts ?? (on === false ? 0 : outlet.watts)) : null,
+      watts: metering.metersOutlets ? readMeter(index, watts ?? (on === false ? 0 : undefined), outlet.watts) : null,
     };
   }
-  if (!metering.supportsMetering) return { ...state, outlets, watts: null };
-  if (metering.metersOutlets) return { ...state, outlets, watts: sumWatts(outlets) };
-  const isAllOff = outlets.every((outlet) => outlet.state === "off");
-  return { ...state, outlets, watts: report.totalWatts ?? (isAllOff ? 0 : state.watts) };
+
+  const hasStripMeter = metering.supportsMetering && !metering.metersOutlets;
+  const stripReading = report.totalWatts ?? (outlets.every((outlet) => outlet.state === "off") ? 0 : undefined);
+  const watts = hasStripMeter ? readMeter(0, stripReading, state.watts) : sumWatts(outlets);
+  return { lastSeenAt, watts, outlets, meterReadTimes };
 }
 
 /** What phones are told. An offline strip's outlets are unknown, whatever it last stated. */

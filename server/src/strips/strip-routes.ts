@@ -46,7 +46,7 @@ export function addStripRoutes(context: ServerContext, router: Router): void {
   router.delete("/strips/:id", async (request, response) => {
     const { userId } = getCaller(response);
     const { id } = await findOwnedStrip(models, userId, parseIdParameter(request));
-    // Everything that refers to the strip is deleted by its foreign key.
+    // Foreign keys and `purgeDeletedStripHistory` delete everything that refers to the strip.
     await models.Strip.destroy({ where: { id } });
     hints.broadcast("stripsChanged", [id]);
     live.notifyChange(userId, { resource: "strips", id });

@@ -1,7 +1,7 @@
 import { afterAll, expect, test } from "vitest";
 import { pairStrip, registerAccount, requireSuccess, startTestServer, type TestAccount } from "../../support/index.ts";
 
-const TABLES_WITHOUT_OWNER = ["migrations", "sign_in_nonces", "socket_io_attachments"];
+const TABLES_WITHOUT_OWNER = ["deleted_strips", "migrations", "sign_in_nonces", "socket_io_attachments"];
 
 const server = await startTestServer();
 afterAll(() => server.close());

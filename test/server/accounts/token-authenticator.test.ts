@@ -1,6 +1,6 @@
 import { afterAll, expect, onTestFinished, test, vi } from "vitest";
 import { createTokenAuthenticator } from "../../../server/src/accounts/token-authenticator.ts";
-import { createDatabasePool } from "../../../server/src/db/database.ts";
+import { createDatabasePools } from "../../../server/src/db/database.ts";
 import { registerAccount, startTestServer, TestClock } from "../../support/index.ts";
 
 const server = await startTestServer();
@@ -8,13 +8,13 @@ afterAll(() => server.close());
 
 /** An authenticator on the server's database, with its own connections and a clock that runs no job. */
 function createAuthenticator({ cluster = false } = {}) {
-  const { database } = createDatabasePool(server.databaseUrl);
+  const { database } = createDatabasePools(server.databaseUrl);
   onTestFinished(() => database.close());
   const afterQuery = vi.fn();
   database.addHook("afterQuery", () => afterQuery());
   const clock = new TestClock();
   return {
-    ...createTokenAuthenticator({ settings: { ...server.settings, cluster }, clock, database }),
+    ...createTokenAuthenticator({ settings: { ...server.settings, cluster }, clock, commandDatabase: database }),
     clock,
     afterQuery,
   };

@@ -28,6 +28,13 @@ export const stripsSql = `
   CREATE INDEX ON strips (user_id);
   CREATE INDEX ON strips (location_id);
 
+  -- Commands, events and samples can run to millions of rows a strip. A cascade would hold the strip's locks, and
+  -- with them the shared command batches, for seconds. So they have no foreign key, and a job deletes them.
+  CREATE TABLE deleted_strips (id uuid PRIMARY KEY);
+  CREATE FUNCTION record_deleted_strip() RETURNS trigger LANGUAGE plpgsql
+    AS 'BEGIN INSERT INTO deleted_strips VALUES (OLD.id); RETURN NULL; END';
+  CREATE TRIGGER record_deleted_strip AFTER DELETE ON strips FOR EACH ROW EXECUTE FUNCTION record_deleted_strip();
+
   CREATE TABLE outlets (
     id uuid PRIMARY KEY,
     strip_id uuid NOT NULL REFERENCES strips ON DELETE CASCADE,

@@ -3,7 +3,7 @@ export const commandsSql = `
     user_id uuid NOT NULL,
     id text COLLATE "C" NOT NULL,
     sequence bigserial NOT NULL,
-    strip_id uuid NOT NULL REFERENCES strips ON DELETE CASCADE,
+    strip_id uuid NOT NULL,
     outlet_index integer,
     action text NOT NULL,
     source text NOT NULL,
@@ -17,10 +17,9 @@ export const commandsSql = `
   CREATE INDEX ON commands (strip_id, created_at);
   CREATE INDEX commands_pending ON commands (strip_id) WHERE status = 'pending';
 
-  -- References strip_states, whose row the inserting statement has already locked.
   CREATE TABLE strip_events (
     sequence bigint NOT NULL DEFAULT nextval('commands_sequence_seq'),
-    strip_id uuid NOT NULL REFERENCES strip_states ON DELETE CASCADE,
+    strip_id uuid NOT NULL,
     occurred_at timestamptz NOT NULL,
     kind text NOT NULL,
     outlet_index integer,

@@ -1,7 +1,7 @@
 export const energySql = `
   -- One row per UTC hour and channel. Channel 0 is the whole strip, and channel n + 1 is outlet n.
   CREATE TABLE energy_samples (
-    strip_id uuid NOT NULL REFERENCES strips ON DELETE CASCADE,
+    strip_id uuid NOT NULL,
     period_start timestamptz NOT NULL,
     energy_wh double precision NOT NULL,
     peak_w double precision NOT NULL,
