@@ -119,10 +119,11 @@ describe.each(["tasmota", "shelly"] as const)("%s", (protocol) => {
 test("the console command pairs a Tasmota strip that is already on Wi-Fi", async () => {
   const phone = await createPairingPhone(server);
   const device = server.addStrip({ protocol: "tasmota" });
-  device.wifi = HOME_WIFI;
+  const stripUrl = `${server.url}/workbench/hotspots/${device.serial}`;
+  await fetch(`${stripUrl}/wi?s1=Home&p1=&save=`);
   const { id: pairingId, gateway } = (await phone.account.post("/api/pairings", { protocol: "tasmota" })).body;
   const query = new URLSearchParams({ cmnd: createTasmotaConsoleCommand(gateway) });
-  await fetch(`${server.url}/workbench/hotspots/${device.serial}/cm?${query}`);
+  await fetch(`${stripUrl}/cm?${query}`);
   expect(await phone.waitForStrip({ pairingId, deadline: Infinity })).toMatchObject({ pairingId });
 });
 

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type * as z from "zod";
 import { useAppNavigation, useRouteParams } from "../navigation/routes";
+import { isServerEncrypted } from "../state/connection";
 import { locationChoiceSchema, resolveLocationId } from "../state/location-choice";
 import { deleteStrip, editStrip } from "../state/strip-actions";
 import { useStripDetails, type StripDetails } from "../state/strips-store";
@@ -62,7 +63,9 @@ function StripForm({ strip }: { strip: StripDetails }): ReactElement {
       </form.AppField>
       <form.SaveButton />
       <SectionHeading title={t("stripEditor.device")} />
-      {!strip.encrypted && <Notice kind="warning" icon={LockOpen} message={t("stripEditor.unencrypted")} />}
+      {!strip.encrypted && isServerEncrypted() && (
+        <Notice kind="warning" icon={LockOpen} message={t("strip.unencrypted")} />
+      )}
       <DetailList
         details={[
           { label: t("stripEditor.family"), value: t(`pairing.families.${strip.protocol}`) },

@@ -17,7 +17,6 @@ export const stripEditor = {
   serial: "الرقم التسلسلي",
   firmware: "إصدار البرنامج",
   unknownFirmware: "غير معروف",
-  unencrypted: "اتصال هذا المشترك غير مشفّر: من يعترضه يستطيع رؤية حالته والتحكم في منافذه.",
   changeWifiHint: "تبقى الأسماء والجداول والسجل كما هي",
   delete: "حذف المشترك",
   deleteTitle: "حذف المشترك «{{name}}»؟",
