@@ -82,6 +82,19 @@ test("a failed save says why, and can be repeated unchanged", async ({ page, acc
   expect(await getStoredNames(account)).toEqual(["المخزن"]);
 });
 
+test("a save that fails after its sheet has closed is still reported", async ({ page, signIn }) => {
+  await signIn();
+  const sheet = await openEditSheet(page, "إضافة موقع");
+  await sheet.getByLabel("اسم الموقع").fill("المخزن");
+  await page.route("**/api/locations", async (route) => {
+    await sheet.getByRole("button", { name: "إغلاق" }).click();
+    await route.abort();
+  });
+  await sheet.getByRole("button", { name: "حفظ" }).click();
+
+  await expect(page.getByTestId("toast")).toContainText("لم تُحفظ تغييراتك");
+});
+
 test("a sheet asks before it discards typed text", async ({ page, signIn }) => {
   await signIn();
   const sheet = await openEditSheet(page, "إضافة موقع");

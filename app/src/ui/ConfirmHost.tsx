@@ -21,7 +21,7 @@ export function ConfirmHost(): ReactElement | null {
     <AlertDialog isOpen onClose={cancelConfirmation} style={styles.backdrop}>
       <AlertDialogContent role="alertdialog" aria-label={title} style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.texts}>
-          <Text variant="heading" role="heading" aria-level={2}>
+          <Text variant="heading" role="heading">
             {title}
           </Text>
           {message ? <Text>{message}</Text> : null}

@@ -38,7 +38,7 @@ export function RaisedKey({ role = "button", width, isDisabled, ...props }: Rais
         "aria-checked": props.isChecked,
         "aria-busy": props.isBusy,
         testID: props.testID,
-        style: width === undefined ? stretchStyle : { width },
+        style: [styles.target, width === undefined ? stretchStyle : { width }],
       }}
       disabled={isDisabled}
       onPress={() => props.onPress()}
@@ -63,5 +63,6 @@ export function RaisedKey({ role = "button", width, isDisabled, ...props }: Rais
 }
 
 const styles = StyleSheet.create({
+  target: { borderRadius: radii.md, outlineOffset: 2 },
   face: { position: "absolute", inset: 0, zIndex: 1, alignItems: "center", justifyContent: "center" },
 });

@@ -120,6 +120,9 @@ function SheetOverlay<Item>({
           topInset={insets.top + spacing.xl}
           animationConfigs={SLIDE_ANIMATION}
           enablePanDownToClose={!hasUnsavedChanges}
+          // The padding that over-drag needs lets a browser scroll the sheet's frame to reveal a focused control.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           keyboardBlurBehavior="restore"
           onClose={onClose}
         >

@@ -12,7 +12,13 @@ export function Text({ variant = "body", color = colors.text, isCentered, style,
   return (
     <NativeText
       maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
-      style={[typography[variant], rightToLeftText, { color }, isCentered && { textAlign: "center" }, style]}
+      style={[
+        typography[variant],
+        rightToLeftText,
+        { color, minWidth: 0 },
+        isCentered && { textAlign: "center" },
+        style,
+      ]}
       {...props}
     />
   );

@@ -3,7 +3,7 @@ import { MAXIMUM_FONT_SCALE, sizes, spacing } from "./theme";
 
 const MINIMUM_TILE_WIDTH = 176;
 
-export interface GridMetrics {
+interface GridMetrics {
   columnCount: number;
   tileWidth: number;
   gap: number;

@@ -3,7 +3,7 @@ import type { IconComponent } from "./icons";
 
 const MAXIMUM_TOAST_COUNT = 3;
 
-export interface ToastOptions {
+interface ToastOptions {
   message: string;
   kind?: "info" | "success" | "error";
   /** Replaces the icon of `kind`. */

@@ -7,7 +7,9 @@ export function useBackAction(onBack: () => void): void {
   useEffect(() => {
     function handleKeyDown(event: KeyboardEvent): void {
       if (event.key !== "Escape" || useConfirmStore.getState().confirmation) return;
+      // `onBack` may open a dialog, which would close again on this same key press or its release.
       event.stopPropagation();
+      window.addEventListener("keyup", (release) => release.stopPropagation(), { capture: true, once: true });
       handleBack();
     }
     window.addEventListener("keydown", handleKeyDown, { capture: true });

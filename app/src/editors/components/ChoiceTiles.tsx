@@ -5,10 +5,10 @@ import { useFontScale } from "../../ui/metrics";
 import { RaisedKey } from "../../ui/RaisedKey";
 import type { Choice } from "../../ui/SegmentedChoice";
 import { Text } from "../../ui/Text";
-import { spacing, tones } from "../../ui/theme";
+import { colors, radii, spacing, tones } from "../../ui/theme";
 import { FieldFrame } from "./FieldFrame";
 
-const TILE_HEIGHT = { withIcon: 76, textOnly: 56 };
+const TILE_HEIGHT = { withIcon: 76, textOnly: 60 };
 
 interface ChoiceTilesProps<Value> {
   label: string;
@@ -50,16 +50,16 @@ export function ChoiceTiles<Value>({
                 onPress={() => onPress(value)}
                 contentStyle={styles.face}
               >
-                {isSelected && (
-                  <View style={styles.check}>
-                    <Check color={color} size={12} strokeWidth={3} />
-                  </View>
-                )}
                 {Icon && <Icon color={color} size={24} />}
                 <Text variant="smallLabel" color={color} isCentered numberOfLines={Icon ? 1 : 2}>
                   {label}
                 </Text>
               </RaisedKey>
+              {isSelected && (
+                <View style={styles.check}>
+                  <Check color={colors.ink} size={12} strokeWidth={3} />
+                </View>
+              )}
             </View>
           );
         })}
@@ -72,5 +72,13 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
   cell: { padding: spacing.xs },
   face: { gap: 2, paddingHorizontal: 6 },
-  check: { position: "absolute", top: 5, start: 5 },
+  check: {
+    position: "absolute",
+    top: 0,
+    start: 0,
+    padding: 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.bright,
+    pointerEvents: "none",
+  },
 });

@@ -1,7 +1,10 @@
 import { createFormHook, revalidateLogic } from "@tanstack/react-form";
+import { useEffect, useRef } from "react";
 import type * as z from "zod";
 import { describeError } from "../../text/error-text";
+import { t } from "../../text/i18n";
 import { describeIssue } from "../../text/issue-text";
+import { showToast } from "../../ui/toast";
 import { ChoiceField, MultiChoiceField, SegmentedField } from "./ChoiceFields";
 import { DiscardGuard } from "./DiscardGuard";
 import { fieldContext, formContext } from "./form-context";
@@ -53,12 +56,20 @@ export function useEditorForm<Values, Output>({
   onSave,
   describeFailure,
 }: EditorFormOptions<Values, Output>) {
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
+
   async function saveValues(values: Values): Promise<FormErrors | undefined> {
     try {
       await onSave(schema.parse(values));
       return undefined;
     } catch (error) {
       const { message, field } = describeFailure?.(error) ?? { message: describeError(error) };
+      // The user left while the save was in progress, so the form cannot show the failure.
+      if (!isMounted.current) showToast({ kind: "error", message: t("common.saveFailed", { reason: message }) });
       return field ? { fields: { [field]: message } } : { form: message, fields: {} };
     }
   }
