@@ -7,7 +7,7 @@ import { createPushService } from "../src/services/push-service";
 import { clearSession } from "../src/state/session-store";
 import { t } from "../src/text/i18n";
 import { emitGatewayEvent, services } from "./support/fake-services";
-import { strip } from "./support/fixtures";
+import { session, strip } from "./support/fixtures";
 
 jest.mock("expo-application", () => ({ applicationId: "test.qabas" }));
 jest.mock("expo-notifications", () => ({
@@ -89,6 +89,6 @@ test("delivered notifications are dismissed by signing out, and not by closing t
   screen.unmount();
   expect(notifications.dismissAllNotificationsAsync).not.toHaveBeenCalled();
   await renderSignedInApp();
-  await runAndSettle(clearSession);
+  await runAndSettle(() => clearSession(session.token));
   expect(notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });

@@ -85,6 +85,7 @@ test.describe("with notifications allowed", () => {
 
     const screen = await openTab(page, "Settings");
     await screen.getByRole("button", { name: "تسجيل الخروج" }).click();
+    await page.getByRole("alertdialog").getByRole("button", { name: "تسجيل الخروج" }).click();
     await expect.poll(listNotifications).toMatchObject([{ isClosed: true }]);
     await expect.poll(listTokens).toEqual([]);
   });

@@ -63,8 +63,9 @@ export function addNotificationRoutes({ models, live }: AlertContext, router: Ro
   router.patch("/notifications/:id", async (request, response) => {
     const { userId } = getCaller(response);
     const notification = await findOwnedNotification(userId, parseIdParameter(request));
-    await notification.update(parseInput(notificationPatchSchema, request.body));
+    const patch = parseInput(notificationPatchSchema, request.body);
+    await models.Notification.update(patch, { where: { id: notification.id } });
     live.notifyChange(userId, { resource: "notifications" });
-    response.json(serializeNotification(notification));
+    response.json({ ...serializeNotification(notification), ...patch });
   });
 }

@@ -52,8 +52,9 @@ describe("the over-consumption alert", () => {
     const { reportFor, restartServer, saveRules, listAlerts } = await setUpLoadedStrip();
     await reportFor(5);
     await restartServer();
-    await saveRules([RULE]);
-    await reportFor(58);
+    await saveRules([RULE, { type: "offline", enabled: false }]);
+    await server.clock.advance(50 * MINUTE_MS);
+    await reportFor(8);
     expect(await listAlerts()).toHaveLength(1);
     await reportFor(2);
     expect(await listAlerts()).toHaveLength(2);

@@ -24,24 +24,23 @@ interface RulesFormProps {
 export function RulesForm({ rules, stripId, strips }: RulesFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const supportsMetering = strips.some((strip) => strip.supportsMetering);
+  const supportedRules = rules.filter((rule) => supportsAlertRule({ supportsMetering }, rule.type));
+  const accountRules = supportedRules.filter((rule) => rule.stripId === null);
   const form = useEditorForm({
     schema: ruleValuesSchema,
-    defaultValues: getRuleValues(rules, stripId ?? null),
+    defaultValues: getRuleValues(supportedRules, stripId ?? null),
     async onSave(input) {
       await saveAlertRules(input, stripId);
       showToast({ kind: "success", message: t("alerts.rules.saved") });
       navigation.goBack();
     },
   });
-  const supportsMetering = strips.some((strip) => strip.supportsMetering);
-  const offeredRules = rules.filter(
-    (rule) => rule.stripId === null && supportsAlertRule({ supportsMetering }, rule.type),
-  );
-  const hasThreshold = useStore(form.store, (state) => supportsMetering && state.values.overConsumption === true);
+  const hasThreshold = useStore(form.store, (state) => state.values.overConsumption === true);
 
   return (
     <>
-      {offeredRules.map((rule) => (
+      {accountRules.map((rule) => (
         <form.AppField key={rule.type} name={rule.type}>
           {(field) =>
             stripId ? (

@@ -6,7 +6,7 @@ import { describeFiring, type FiringOutcome } from "../alert-texts.ts";
 import type { Alert } from "../history.ts";
 import type { AlertContext } from "../models.ts";
 import { matchRules } from "../rules.ts";
-import { attachStrips } from "../strip-labels.ts";
+import { attachStrips, type StripLabels } from "../strip-labels.ts";
 import { PUSH_DELAYS } from "../timings.ts";
 
 const BATCH_SIZE = 2000;
