@@ -112,7 +112,7 @@ test("shops: close up, lose signal, and still learn which outlet stayed on", asy
 
   await expect(page.getByTestId("run-summary")).toContainText(/تم تطبيق 3 من 4.*لم يتأكد.*السخان/);
   await page.getByTestId("run-summary").click();
-  await expect(sheet.getByTestId("run-entry").first()).toContainText(/السخان.*انتهت المهلة.*المطبخ.*يعمل الآن/);
+  await expect(sheet.getByTestId("run-entry").first()).toContainText(/السخان.*انتهت المهلة.*المطبخ.*آخر حالة: يعمل/);
 
   kitchen.device.setFaults({ dropAcks: false });
   await sheet.getByRole("button", { name: "أعد المحاولة للباقي" }).click();

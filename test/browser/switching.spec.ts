@@ -2,7 +2,14 @@ import { TIMINGS } from "@qabas/contract";
 import { pairStrip } from "../support/index.ts";
 import { expect, getActiveScreen, test } from "./support/fixtures.ts";
 import { proxySocket, SNAPSHOT_PACKET } from "./support/socket-proxy.ts";
-import { getOutletRow, getSpinner, getToggle, openStrip, pairNamedStrip, setVisibility } from "./support/switching.ts";
+import {
+  getOutletRow,
+  getSpinner,
+  getToggle,
+  openStrip,
+  pairNamedStrip,
+  returnToForeground,
+} from "./support/switching.ts";
 
 test("acceptance check 1: a new account sees the empty state with an Add Strip button", async ({ page, signIn }) => {
   await signIn();
@@ -150,6 +157,7 @@ test("a command whose answer and events are lost is unknown, until its outcome c
 
   await page.unroute("**/api/commands/*");
   socket.restoreConnection();
+  await returnToForeground(page);
   await expect(page.getByTestId("toast")).toContainText("تم تشغيل المنفذ");
   await expect(getToggle(page, "منفذ 1")).toBeChecked();
 });
@@ -167,8 +175,7 @@ test("an ack missed during a short disconnect ends the spinner without waiting f
   socket.holdPackets(/^42\["ack"/);
   await getToggle(page, "منفذ 1").click();
   await expect.poll(socket.getHeldCount).toBe(1);
-  await setVisibility(page, "hidden");
-  await setVisibility(page, "visible");
+  await returnToForeground(page);
 
   await expect(getToggle(page, "منفذ 1")).toBeChecked({ timeout: 0.8 * TIMINGS.commandTimeoutMs });
 });

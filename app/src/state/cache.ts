@@ -1,23 +1,26 @@
-import type { Location, Mode, Run, Strip } from "@qabas/contract";
+import { locationSchema, modeSchema, runSchema, stripSchema } from "@qabas/contract";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import throttle from "lodash.throttle";
 import { AppState } from "react-native";
+import * as z from "zod";
 import { useHomeStore } from "./home-store";
 import { mergeStrip } from "./live/strip-details";
 import { locationsStore } from "./locations-store";
 import { modesStore } from "./modes-store";
-import { storeRuns, useRunsStore, type RunRequest } from "./runs-store";
+import { runRequestSchema, storeRuns, useRunsStore } from "./runs-store";
 import { getClockOffsetMs, setClockOffsetMs } from "./server-time";
 import { storeStrips, useStripsStore } from "./strips-store";
 
 const KEY_PREFIX = "qabas.cache.";
-/** Raise this when the shape of a cached value changes. Values of another version are never read. */
+/** Raise this when the meaning of a cached value changes. A value of the wrong shape is discarded by its schema. */
 const CACHE_VERSION = 1;
 const WRITE_INTERVAL_MS = 1000;
 const READING_WRITE_INTERVAL_MS = 5000;
+const CACHED_RUN_COUNT = 5;
 
 interface CacheSection<Value> {
   name: string;
+  schema: z.ZodType<Value>;
   writeIntervalMs: number;
   subscribe(listener: () => void): () => void;
   /** `undefined` while there is nothing to store. */
@@ -25,8 +28,13 @@ interface CacheSection<Value> {
   restore(value: Value): void;
 }
 
-const stripsSection: CacheSection<{ strips: Strip[]; clockOffsetMs: number }> = {
+function defineSection<Value>(section: CacheSection<Value>): CacheSection<unknown> {
+  return section;
+}
+
+const stripsSection = defineSection({
   name: "strips",
+  schema: z.object({ strips: z.array(stripSchema), clockOffsetMs: z.number() }),
   writeIntervalMs: READING_WRITE_INTERVAL_MS,
   subscribe: useStripsStore.subscribe,
   getValue() {
@@ -44,28 +52,33 @@ const stripsSection: CacheSection<{ strips: Strip[]; clockOffsetMs: number }> = 
     setClockOffsetMs(clockOffsetMs);
     storeStrips(strips, "all");
   },
-};
+});
 
-const locationsSection: CacheSection<Location[]> = {
+const locationsSection = defineSection({
   name: "locations",
+  schema: z.array(locationSchema),
   writeIntervalMs: WRITE_INTERVAL_MS,
   subscribe: locationsStore.subscribe,
   getValue: () => locationsStore.getData(),
   restore: (locations) => locationsStore.restoreData(undefined, locations),
-};
+});
 
-const modesSection: CacheSection<Mode[]> = {
+const modesSection = defineSection({
   name: "modes",
+  schema: z.array(modeSchema),
   writeIntervalMs: WRITE_INTERVAL_MS,
   subscribe: modesStore.subscribe,
   getValue: () => modesStore.getData(),
   restore: (modes) => modesStore.restoreData(undefined, modes),
-};
+});
 
-const CACHED_RUN_COUNT = 5;
-
-const runsSection: CacheSection<{ runs: Run[]; requests: RunRequest[]; dismissedIds: string[] }> = {
+const runsSection = defineSection({
   name: "runs",
+  schema: z.object({
+    runs: z.array(runSchema),
+    requests: z.array(runRequestSchema),
+    dismissedIds: z.array(z.string()),
+  }),
   writeIntervalMs: WRITE_INTERVAL_MS,
   subscribe: useRunsStore.subscribe,
   getValue() {
@@ -76,17 +89,18 @@ const runsSection: CacheSection<{ runs: Run[]; requests: RunRequest[]; dismissed
     useRunsStore.setState({ requests, dismissedIds });
     storeRuns(runs);
   },
-};
+});
 
-const homeSection: CacheSection<string[]> = {
+const homeSection = defineSection({
   name: "foldedSections",
+  schema: z.array(z.string()),
   writeIntervalMs: WRITE_INTERVAL_MS,
   subscribe: useHomeStore.subscribe,
   getValue: () => useHomeStore.getState().foldedSectionIds,
   restore: (foldedSectionIds) => useHomeStore.setState({ foldedSectionIds }),
-};
+});
 
-const SECTIONS: CacheSection<unknown>[] = [homeSection, locationsSection, modesSection, runsSection, stripsSection];
+const SECTIONS = [homeSection, locationsSection, modesSection, runsSection, stripsSection];
 
 // The cache is only a head start. When storage is full or unreadable, the server's data still arrives.
 function ignoreStorageFailure(): undefined {

@@ -1,4 +1,5 @@
-import type { Run } from "@qabas/contract";
+import { ERROR_STATUSES, runSchema, type Run } from "@qabas/contract";
+import * as z from "zod";
 import { create } from "zustand";
 import type { FailureCode } from "../api/api-error";
 import { mergeRun } from "./live/run-results";
@@ -6,15 +7,16 @@ import { mergeRun } from "./live/run-results";
 const RUN_HISTORY_LENGTH = 20;
 
 /** A run that this phone asked for, until the server is known to have stored it. */
-export interface RunRequest extends Pick<Run, "id" | "kind" | "subjectId" | "name" | "createdAt" | "deadline"> {
+export const runRequestSchema = runSchema.omit({ done: true, applied: true, total: true, entries: true }).extend({
   /** The run whose unconfirmed entries this one sends again. */
-  retriedRunId: string | null;
+  retriedRunId: z.string().nullable(),
   /**
    * `unanswered`: the server may or may not have started the run. `undelivered`: it had not by the deadline, so it
-   * never will. A failure code is the server's refusal.
+   * never will. An error code is the server's refusal.
    */
-  status: "sending" | "unanswered" | "undelivered" | FailureCode;
-}
+  status: z.enum(["sending", "unanswered", "undelivered", ...(Object.keys(ERROR_STATUSES) as FailureCode[])]),
+});
+export type RunRequest = z.infer<typeof runRequestSchema>;
 
 interface RunsState {
   /** Newest first. */

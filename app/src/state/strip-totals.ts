@@ -2,8 +2,9 @@ import { useShallow } from "zustand/react/shallow";
 import type { OutletAddress } from "./outlet-editor-store";
 import { useStripsStore } from "./strips-store";
 
-export interface StripTotals {
+interface StripTotals {
   onOutletCount: number;
+  hasUnknownOutlets: boolean;
   offlineStripCount: number;
   /** `null` when no online strip among them has a reading. */
   watts: number | null;
@@ -12,9 +13,10 @@ export interface StripTotals {
 export function useStripTotals(strips: readonly { id: string }[]): StripTotals {
   return useStripsStore(
     useShallow(({ liveById }) => {
-      const totals: StripTotals = { onOutletCount: 0, offlineStripCount: 0, watts: null };
+      const totals: StripTotals = { onOutletCount: 0, hasUnknownOutlets: false, offlineStripCount: 0, watts: null };
       for (const { id } of strips) {
         const strip = liveById.get(id);
+        if (strip?.shownOutlets.some((outlet) => outlet.state === "unknown")) totals.hasUnknownOutlets = true;
         if (!strip?.reported?.online) {
           totals.offlineStripCount++;
           continue;

@@ -60,3 +60,9 @@ export async function restartApp(page: Page): Promise<void> {
   await setVisibility(page, "hidden");
   await page.reload();
 }
+
+/** Makes the app reconnect at once. */
+export async function returnToForeground(page: Page): Promise<void> {
+  await setVisibility(page, "hidden");
+  await setVisibility(page, "visible");
+}

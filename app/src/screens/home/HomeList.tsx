@@ -63,6 +63,7 @@ export function HomeList({ strips, locations }: { strips: StripDetails[]; locati
         return (
           <LocationHeading
             section={row.section}
+            isOnlySection={sections.length === 1}
             isFoldable={isFoldable}
             isFolded={row.isFolded}
             isComplete={row.isComplete}

@@ -16,6 +16,8 @@ import { TotalsText } from "./TotalsText";
 
 interface LocationHeadingProps {
   section: HomeSection;
+  /** The only section has the same totals as Home's header. */
+  isOnlySection: boolean;
   isFoldable: boolean;
   isFolded: boolean;
   /** False while a filter hides some of the section's strips. Totals and All off would then cover unseen strips. */
@@ -32,7 +34,7 @@ export const LocationHeading = memo(function LocationHeading(props: LocationHead
       <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
         {location ? isolateName(location.name) : t("common.noLocation")}
       </Text>
-      {props.isComplete && (
+      {props.isComplete && !props.isOnlySection && (
         <Text variant="caption" color={colors.quiet}>
           <TotalsText strips={strips} />
         </Text>

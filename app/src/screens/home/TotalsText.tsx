@@ -7,10 +7,10 @@ import { formatReading } from "../strip/strip-text";
 /** A component of its own, so that a report redraws this text and not its parent. */
 export function TotalsText({ strips }: { strips: StripDetails[] }): string {
   const { t } = useTranslation();
-  const { onOutletCount, offlineStripCount, watts } = useStripTotals(strips);
+  const { onOutletCount, hasUnknownOutlets, offlineStripCount, watts } = useStripTotals(strips);
   return joinDetails(
-    // "No outlet is on" cannot be said while some strip's state is unknown.
-    (onOutletCount > 0 || offlineStripCount === 0) && t("home.onOutlets", { count: onOutletCount }),
+    // "No outlet is on" cannot be said while some outlet's state is unknown.
+    (onOutletCount > 0 || !hasUnknownOutlets) && t("home.onOutlets", { count: onOutletCount }),
     formatReading(watts),
     offlineStripCount > 0 && t("home.offlineStrips", { count: offlineStripCount }),
   );

@@ -45,7 +45,7 @@ export const RunEntryRow = memo(function RunEntryRow({ entry }: { entry: RunEntr
       title={isolateName(outlet.name)}
       // The reason for a failure names the strip itself.
       subtitle={joinDetails(locationName && isolateName(locationName), !isFailed && joinDetails(stripName, result))}
-      trailing={(isFailed || entry.result === "protected") && <CurrentState entry={entry} />}
+      trailing={(isFailed || entry.result === "protected") && <LastState entry={entry} />}
       {...RESULT_ICONS[entry.result]}
     >
       {isFailed && (
@@ -58,14 +58,14 @@ export const RunEntryRow = memo(function RunEntryRow({ entry }: { entry: RunEntr
 });
 
 /** A timeout only means "not confirmed", so the strip's latest word says whether the outlet stayed on. */
-function CurrentState({ entry }: { entry: RunEntry }): ReactElement | null {
+function LastState({ entry }: { entry: RunEntry }): ReactElement | null {
   const { t } = useTranslation();
   const isLive = useIsLive();
   const state = useStrip(entry.stripId)?.outlets[entry.outletIndex]?.state ?? "unknown";
   if (!isLive || state === "unknown") return null;
   return (
     <View>
-      <Badge label={t(`runs.currentState.${state}`)} tone={state} />
+      <Badge label={t(`runs.lastState.${state}`)} tone={state} />
     </View>
   );
 }

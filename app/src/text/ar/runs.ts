@@ -7,7 +7,7 @@ export const runs = {
   disconnected: "انقطع اتصال هاتفك. يواصل الخادم التنفيذ، وستكتمل النتيجة عند عودة الاتصال.",
   deletedStrip: "منفذ في مشترك محذوف",
   headings: { protected: "منافذ محمية لم تُطفأ", acked: "منافذ طُبّق عليها الأمر" },
-  currentState: { on: "يعمل الآن", off: "مطفأ الآن" },
+  lastState: { on: "آخر حالة: يعمل", off: "آخر حالة: مطفأ" },
   action: { on: "التشغيل", off: "الإطفاء" },
   results: {
     pending: "بانتظار تأكيد {{action}}",
