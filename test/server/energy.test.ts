@@ -6,6 +6,7 @@ import {
   registerAccount,
   requireSuccess,
   startTestServer,
+  waitUntil,
   type PairedStrip,
   type PairStripOptions,
 } from "../support/index.ts";
@@ -21,6 +22,9 @@ async function setUpStrip(options?: PairStripOptions) {
   await server.clock.setTime("2027-01-13T09:00Z");
   const account = await registerAccount(server);
   const strip = await pairStrip(account, { relays: [true, true], loads: [750, 250], ...options });
+  // A report that arrived before the claim is not recorded.
+  strip.device.sendReport();
+  if (strip.supportsMetering) await waitForReading(strip);
   const energyPath = `/api/strips/${strip.id}/energy`;
   return {
     account,
@@ -49,8 +53,15 @@ function expectEnergyAt1000Watts(report: EnergyReport, expectedWh: number, unmet
   );
 }
 
-/** Two steps, since the first may be satisfied by the info message of a strip that is reconnecting. */
-const waitForReading = (strip: PairedStrip) => server.advanceWithReports(2, [strip], 1);
+/** Waits until a reading from the last 30 s has been flushed. */
+async function waitForReading(strip: PairedStrip) {
+  const parameters = [strip.id, new Date(server.clock.now() - 30_000)];
+  await waitUntil("the strip's new reading is stored", async () => {
+    await server.clock.advance(0);
+    const sql = "SELECT 1 FROM energy_checkpoints WHERE strip_id = $1 AND read_at > $2";
+    return (await server.query(sql, parameters)).length > 0;
+  });
+}
 
 describe("recording", () => {
   it("keeps the strip's samples apart from each outlet's", async () => {
