@@ -20,56 +20,45 @@ export interface CommandRequest {
 export type Refusal = "not_found" | "invalid" | "strip_offline" | "outlet_protected" | "too_many_pending" | "id_taken";
 export type InsertResult = { refusal: null; stripId: string; sequence: number } | { refusal: Refusal };
 
-// The lock on the strips makes a strip's commands commit in sequence order, also across processes.
+// The lock on a strip makes its commands commit in sequence order, also across processes.
+// Strips are locked in serial order, so that two batches cannot deadlock.
 const INSERT_COMMANDS_SQL = `
-  WITH request AS (
+  WITH request AS MATERIALIZED (
     SELECT * FROM ROWS FROM (json_to_recordset($1) AS (
       "userId" uuid, id text, serial text, "outletIndex" integer, action text, source text, "sourceName" text,
       "isConfirmed" boolean, "createdAt" float8, deadline float8
-    )) WITH ORDINALITY
-  ), strip AS (
-    SELECT id, user_id, serial, outlet_count,
-      (SELECT online FROM strip_states WHERE strip_id = strips.id),
-      (SELECT count(*) FROM commands WHERE strip_id = strips.id AND status = 'pending') AS pending_count
-    FROM strips WHERE serial = ANY (ARRAY(SELECT serial FROM request)) ORDER BY id FOR NO KEY UPDATE
+    )) WITH ORDINALITY ORDER BY serial COLLATE "C"
   ), checked AS MATERIALIZED (
-    SELECT request.*, strip.id AS strip_id, strip.pending_count, CASE
+    SELECT request.*, strip.id AS strip_id, CASE
       WHEN strip.id IS NULL THEN 'not_found'
-      WHEN "outletIndex" >= strip.outlet_count THEN 'invalid'
-      WHEN NOT strip.online THEN 'strip_offline'
+      WHEN "outletIndex" >= outlet_count THEN 'invalid'
+      WHEN NOT (SELECT online FROM strip_states WHERE strip_id = strip.id) THEN 'strip_offline'
       WHEN action = 'off' AND ("isConfirmed" IS NOT TRUE OR "outletIndex" IS NULL) AND (
         SELECT bool_or(protected) FROM outlets
         WHERE strip_id = strip.id AND index BETWEEN coalesce("outletIndex", 0) AND coalesce("outletIndex", outlet_count)
       ) THEN 'outlet_protected'
-    END AS refusal
-    FROM request LEFT JOIN strip ON strip.serial = request.serial AND strip.user_id = request."userId"
-  ), counted AS (
-    SELECT *, pending_count + count(*) FILTER (WHERE refusal IS NULL) OVER (PARTITION BY strip_id ORDER BY ordinality)
-      > ${LIMITS.pendingCommandsPerStrip} AS is_over_limit
-    FROM checked
+      WHEN (SELECT count(*) FROM commands WHERE strip_id = strip.id AND status = 'pending')
+        + row_number() OVER (PARTITION BY strip.id ORDER BY ordinality) > ${LIMITS.pendingCommandsPerStrip}
+      THEN 'too_many_pending'
+    END AS refusal, nextval('commands_sequence_seq') AS sequence
+    FROM request LEFT JOIN LATERAL (
+      SELECT id, outlet_count FROM strips WHERE serial = request.serial AND user_id = "userId" FOR NO KEY UPDATE
+    ) AS strip ON true
+    ORDER BY ordinality
   ), inserted AS (
-    INSERT INTO commands (user_id, id, strip_id, outlet_index, action, source, source_name, status, created_at, deadline)
-    SELECT "userId", id, strip_id, "outletIndex", action, source, "sourceName", 'pending',
+    INSERT INTO commands (
+      user_id, id, sequence, strip_id, outlet_index, action, source, source_name, status, created_at, deadline
+    )
+    SELECT "userId", id, sequence, strip_id, "outletIndex", action, source, "sourceName", 'pending',
       to_timestamp("createdAt" / 1000), to_timestamp(deadline / 1000)
-    FROM counted WHERE refusal IS NULL AND NOT is_over_limit ORDER BY ordinality
-    ON CONFLICT DO NOTHING RETURNING user_id, id, sequence
+    FROM checked WHERE refusal IS NULL
+    ON CONFLICT DO NOTHING RETURNING sequence
   )
   SELECT strip_id AS "stripId", sequence::float8,
-    coalesce(refusal, CASE WHEN is_over_limit THEN 'too_many_pending' WHEN sequence IS NULL THEN 'id_taken' END) AS refusal
-  FROM counted LEFT JOIN inserted ON inserted.user_id = counted."userId" AND inserted.id = counted.id
-  ORDER BY ordinality`;
+    CASE WHEN sequence NOT IN (SELECT sequence FROM inserted) THEN coalesce(refusal, 'id_taken') END AS refusal
+  FROM checked ORDER BY ordinality`;
 
 /** Checks and stores a batch of commands in one statement. Returns one result per request, by index. */
-export async function insertCommands(database: Sequelize, requests: CommandRequest[]): Promise<InsertResult[]> {
-  const results = await queryPrepared<InsertResult>(database, "insert_commands", INSERT_COMMANDS_SQL, [
-    JSON.stringify(requests),
-  ]);
-  // Requests that share an id within the batch all join the one inserted row, which belongs to the first.
-  const claimedSequences = new Set<number>();
-  return results.map((result) => {
-    if (result.refusal) return result;
-    if (claimedSequences.has(result.sequence)) return { refusal: "id_taken" };
-    claimedSequences.add(result.sequence);
-    return result;
-  });
+export function insertCommands(database: Sequelize, requests: CommandRequest[]): Promise<InsertResult[]> {
+  return queryPrepared(database, "insert_commands", INSERT_COMMANDS_SQL, [JSON.stringify(requests)]);
 }

@@ -61,8 +61,12 @@ const STORE_UPDATES_SQL = `
         AND outlet_index = "outletIndex" AND state = change.state
     ) = 0
   )
-  SELECT position, revision, online, was_online AS "wasOnline", coalesce(ids, '[]') AS "endedCommandIds"
-  FROM stored LEFT JOIN (SELECT position, json_agg(id) AS ids FROM ended GROUP BY position) AS grouped USING (position)`;
+  SELECT position, max(revision) AS revision, bool_or(online) AS online, bool_or(was_online) AS "wasOnline",
+    coalesce(json_agg(id) FILTER (WHERE id IS NOT NULL), '[]') AS "endedCommandIds"
+  FROM (
+    SELECT position, revision, online, was_online, NULL AS id FROM stored
+    UNION ALL SELECT position, NULL, NULL, NULL, id FROM ended
+  ) AS written GROUP BY position`;
 
 /**
  * Stores states, command outcomes and activity in one statement, so that an ack and its effect are never seen apart.
