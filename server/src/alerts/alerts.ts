@@ -1,7 +1,7 @@
+import { HOUR_MS } from "@qabas/contract";
 import type { ApiRouters, ServerContext } from "../context.ts";
-import { HOURLY_MS } from "../jobs.ts";
 import type { RunService } from "../runs/run-service.ts";
-import { deleteExpiredNotifications, raiseAlerts } from "./history.ts";
+import { deleteExpiredNotifications } from "./history.ts";
 import { defineAlertModels, type AlertContext } from "./models.ts";
 import { addNotificationRoutes } from "./notification-routes.ts";
 import type { PushSender } from "./push-sender.ts";
@@ -9,7 +9,7 @@ import { addPushTokenRoutes } from "./push-token-routes.ts";
 import { sendDuePushes } from "./pushes.ts";
 import { RelayQueue } from "./relay-queue.ts";
 import { addRuleRoutes } from "./rule-routes.ts";
-import { claimFiringAlerts } from "./sources/firings.ts";
+import { raiseFiringAlerts } from "./sources/firings.ts";
 import { createOutageJob } from "./sources/outages.ts";
 import { createOutletChangeJob } from "./sources/outlet-changes.ts";
 import { createOverConsumptionJob } from "./sources/over-consumption.ts";
@@ -39,12 +39,10 @@ export function startAlerts(
   jobs.scheduleJob("offline alerts", pollIntervalMs, createOutageJob(context));
   jobs.scheduleJob("outlet change alerts", pollIntervalMs, flushOutletChanges);
   jobs.scheduleJob("over-consumption alerts", readingsIntervalMs, flushReadings);
-  jobs.scheduleJob("schedule alerts", pollIntervalMs, () =>
-    raiseAlerts(context, (transaction) => claimFiringAlerts(context, runs, transaction)),
-  );
+  jobs.scheduleJob("schedule alerts", pollIntervalMs, () => raiseFiringAlerts(context, runs));
   jobs.scheduleJob("pushes", pollIntervalMs, () => sendDuePushes(context, relayQueue));
   if (relayQueue) jobs.scheduleJob("push relay", pollIntervalMs, () => relayQueue.flush());
-  jobs.scheduleJob("notification retention", HOURLY_MS, () => deleteExpiredNotifications(context));
+  jobs.scheduleJob("notification retention", HOUR_MS, () => deleteExpiredNotifications(context));
 
   return {
     async stop() {

@@ -1,10 +1,8 @@
 import type { Sequelize } from "sequelize";
 import type { ReadingEvent } from "../events.ts";
+import { JOB_BATCH_SIZE } from "../split-into-batches.ts";
 import { EnergyAccumulator } from "./accumulator.ts";
 import { storeDeltas } from "./sample-store.ts";
-
-// Small enough that building a batch does not delay commands on the event loop.
-const STRIPS_PER_BATCH = 250;
 
 /** Collects readings in memory and writes them in batches. */
 export class EnergyRecorder {
@@ -30,8 +28,8 @@ export class EnergyRecorder {
 
   private async storeBatches(): Promise<void> {
     while (this.unstored.length > 0) {
-      await storeDeltas(this.database, this.unstored.slice(0, STRIPS_PER_BATCH));
-      this.unstored.splice(0, STRIPS_PER_BATCH);
+      await storeDeltas(this.database, this.unstored.slice(0, JOB_BATCH_SIZE));
+      this.unstored.splice(0, JOB_BATCH_SIZE);
     }
   }
 }

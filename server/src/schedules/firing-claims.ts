@@ -1,5 +1,6 @@
 import type { Sequelize } from "sequelize";
 import { queryRows } from "../db/query.ts";
+import { splitIntoBatches } from "../split-into-batches.ts";
 import { buildReadyCondition, type FiringChange, type ReadyParameters } from "./firing.ts";
 import { findNextRun, type Recurrence } from "./next-run.ts";
 
@@ -54,18 +55,22 @@ interface DueSchedule extends Recurrence {
 export async function claimSchedules(database: Sequelize, parameters: ReadyParameters): Promise<FiringChange[]> {
   const [now, lateBefore] = parameters;
   const dueSchedules = await queryRows<DueSchedule>(database, SELECT_DUE_SCHEDULES, parameters);
-  if (dueSchedules.length === 0) return [];
+  const changes: FiringChange[] = [];
+  let isAnyDueAgain = false;
 
-  const claims = dueSchedules.map(({ id, dueAt, timeZone, ...recurrence }) => {
-    // All occurrences that a long outage made late count as one failure.
-    const nextRunAt = findNextRun(recurrence, timeZone, Math.max(dueAt.getTime(), lateBefore.getTime() - 1));
-    // Ids from callers cannot hold ":", so no request can take this run id.
-    return { id, firingId: `${id}:${dueAt.getTime()}`, dueAt, nextRunAt: new Date(nextRunAt) };
-  });
-  const changes = await queryRows<FiringChange>(database, CLAIM_SCHEDULES, [JSON.stringify(claims)]);
+  for (const batch of splitIntoBatches(dueSchedules)) {
+    const claims = batch.map(({ id, dueAt, timeZone, ...recurrence }) => {
+      // All occurrences that a long outage made late count as one failure.
+      const nextRunAt = findNextRun(recurrence, timeZone, Math.max(dueAt.getTime(), lateBefore.getTime() - 1));
+      // Ids from callers cannot hold ":", so no request can take this run id.
+      return { id, firingId: `${id}:${dueAt.getTime()}`, dueAt, nextRunAt: new Date(nextRunAt) };
+    });
+    const claimed = await queryRows<FiringChange>(database, CLAIM_SCHEDULES, [JSON.stringify(claims)]);
+    changes.push(...claimed);
+    isAnyDueAgain ||= claimed.length > 0 && claims.some((claim) => claim.nextRunAt <= now);
+  }
 
   // An occurrence that follows a late one may be due already, and must start in order with the other firings.
-  const isAnyDueAgain = changes.length > 0 && claims.some((claim) => claim.nextRunAt <= now);
   return isAnyDueAgain ? changes.concat(await claimSchedules(database, parameters)) : changes;
 }
 

@@ -2,6 +2,7 @@ import { TIMINGS, type FiringResult } from "@qabas/contract";
 import type { ServerContext } from "../context.ts";
 import { queryRows } from "../db/query.ts";
 import type { RunService } from "../runs/run-service.ts";
+import { splitIntoBatches } from "../split-into-batches.ts";
 import {
   buildReadyCondition,
   getFiringResult,
@@ -10,9 +11,6 @@ import {
   type FiringChange,
   type ReadyParameters,
 } from "./firing.ts";
-
-// Each batch gets its own 10 s deadline, and a tap waits behind one batch at most.
-const FIRINGS_PER_BATCH = 500;
 
 // A firing waits for its strip's earlier ones to end, since another process may still be claiming or starting them.
 // `name` is a schedule's time, which orders the firings that a clock change moved to one instant.
@@ -59,10 +57,9 @@ export async function startFirings(
   parameters: ReadyParameters,
 ): Promise<void> {
   const firings = await queryRows<Firing>(database, SELECT_STARTABLE_FIRINGS, parameters);
-  for (let index = 0; index < firings.length; index += FIRINGS_PER_BATCH) {
-    const timelyFirings = firings
-      .slice(index, index + FIRINGS_PER_BATCH)
-      .filter((firing) => clock.now() - firing.dueAt.getTime() <= MAXIMUM_LATENESS_MS);
+  // Each batch gets its own 10 s deadline, and a tap waits behind one batch at most.
+  for (const batch of splitIntoBatches(firings)) {
+    const timelyFirings = batch.filter((firing) => clock.now() - firing.dueAt.getTime() <= MAXIMUM_LATENESS_MS);
     await Promise.all(
       timelyFirings.map(({ id, userId, stripId, kind, subjectId, name, action, outletIndexes }) => {
         const entries = outletIndexes.map((outletIndex) => ({ stripId, outletIndex, state: action }));
@@ -85,9 +82,11 @@ async function findResult(runs: RunService, firing: UnfinishedFiring, now: numbe
 export async function finishFirings({ database, clock }: ServerContext, runs: RunService): Promise<FiringChange[]> {
   const now = clock.now();
   const firings = await queryRows<UnfinishedFiring>(database, SELECT_UNFINISHED_FIRINGS, []);
-  const results = await Promise.all(
-    firings.map(async (firing) => [firing.id, await findResult(runs, firing, now)] as const),
-  );
+  const results: (readonly [string, FiringResult | null])[] = [];
+  for (const batch of splitIntoBatches(firings)) {
+    const reads = batch.map(async (firing) => [firing.id, await findResult(runs, firing, now)] as const);
+    results.push(...(await Promise.all(reads)));
+  }
   const knownResults = results.filter(([, result]) => result !== null);
   if (knownResults.length === 0) return [];
   return queryRows<FiringChange>(database, STORE_RESULTS, [JSON.stringify(Object.fromEntries(knownResults))]);

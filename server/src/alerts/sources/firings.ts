@@ -3,13 +3,11 @@ import type { Transaction } from "sequelize";
 import { queryRows } from "../../db/query.ts";
 import type { RunService } from "../../runs/run-service.ts";
 import { describeFiring, type FiringOutcome } from "../alert-texts.ts";
-import type { Alert } from "../history.ts";
+import { raiseAlerts, type Alert } from "../history.ts";
 import type { AlertContext } from "../models.ts";
 import { matchRules } from "../rules.ts";
 import { attachStrips, type StripLabels } from "../strip-labels.ts";
 import { PUSH_DELAYS } from "../timings.ts";
-
-const BATCH_SIZE = 2000;
 
 interface Firing extends Omit<FiringOutcome, "result"> {
   runId: string;
@@ -22,17 +20,18 @@ interface Firing extends Omit<FiringOutcome, "result"> {
 // SKIP LOCKED leaves out rows that another process has claimed, and any strip or account that is being deleted.
 const CLAIM_FIRINGS_SQL = `
   WITH ended AS (
-    SELECT firings.id
+    SELECT firings.ctid
     FROM schedule_firings firings
     JOIN strips ON strips.id = firings.strip_id
     JOIN users ON users.id = firings.user_id
     WHERE firings.result IS NOT NULL
-    ORDER BY firings.due_at, firings.user_id LIMIT $1
     FOR UPDATE OF firings SKIP LOCKED FOR KEY SHARE OF users, strips SKIP LOCKED
+  ), deleted AS (
+    DELETE FROM schedule_firings WHERE ctid = ANY (ARRAY(SELECT ctid FROM ended)) RETURNING *
   )
-  DELETE FROM schedule_firings WHERE id IN (SELECT id FROM ended)
-  RETURNING id AS "runId", user_id AS "userId", strip_id AS "stripId", kind, name, action,
-    outlet_indexes AS "outletIndexes", due_at AS "dueAt", result`;
+  SELECT id AS "runId", user_id AS "userId", strip_id AS "stripId", kind, name, action,
+    outlet_indexes AS "outletIndexes", due_at AS "dueAt", result
+  FROM deleted ORDER BY due_at, name`;
 
 /** The outlets that switched in a success, or that should have and did not in a failure. */
 async function findReportedOutlets(runs: RunService, firing: Firing, strip: StripLabels): Promise<number[]> {
@@ -53,16 +52,24 @@ async function buildAlert(runs: RunService, firing: Firing, strip: StripLabels):
   return { strip, text, pushDueAt: dueAt.getTime() + PUSH_DELAYS.scheduleMs };
 }
 
-/** Consumes the schedule and timer firings that have ended. */
-export async function claimFiringAlerts(
+async function buildFiringAlerts(
   context: AlertContext,
   runs: RunService,
+  firings: Firing[],
   transaction: Transaction,
 ): Promise<Alert[]> {
-  const firings = await queryRows<Firing>(context.database, CLAIM_FIRINGS_SQL, [BATCH_SIZE], transaction);
   const matches = await matchRules(context, "schedule", firings, transaction);
   const reportedFirings = matches.filter(({ rule }) => rule.enabled).map(({ event }) => event);
   const stripFirings = await attachStrips(context.database, reportedFirings, transaction);
   const alerts = await Promise.all(stripFirings.map(({ event, strip }) => buildAlert(runs, event, strip)));
   return alerts.filter((alert) => alert !== null);
+}
+
+/** Consumes the schedule and timer firings that have ended. */
+export function raiseFiringAlerts(context: AlertContext, runs: RunService): Promise<void> {
+  return raiseAlerts(
+    context,
+    (transaction) => queryRows<Firing>(context.database, CLAIM_FIRINGS_SQL, [], transaction),
+    (firings, transaction) => buildFiringAlerts(context, runs, firings, transaction),
+  );
 }

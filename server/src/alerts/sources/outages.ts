@@ -16,9 +16,10 @@ interface Outage {
 
 // Of two processes that find the same outage, one writes the marker and gets the row back.
 // SKIP LOCKED leaves out a strip or account that is being deleted, instead of deadlocking with the deletion.
+// `claimed` is not joined back to `outages`: the planner expects one row in each, and would take quadratic time.
 const CLAIM_OUTAGES_SQL = `
   WITH outages AS (
-    SELECT strips.user_id, states.strip_id, states.last_seen_at
+    SELECT states.strip_id, states.last_seen_at
     FROM strip_states states
     JOIN strips ON strips.id = states.strip_id
     JOIN users ON users.id = strips.user_id
@@ -31,14 +32,13 @@ const CLAIM_OUTAGES_SQL = `
     SELECT strip_id, last_seen_at FROM outages ORDER BY strip_id
     ON CONFLICT (strip_id) DO UPDATE SET last_seen_at = excluded.last_seen_at
     WHERE handled_outages.last_seen_at <> excluded.last_seen_at
-    RETURNING strip_id
+    RETURNING strip_id, last_seen_at
   )
-  SELECT user_id AS "userId", strip_id AS "stripId", last_seen_at AS "lastSeenAt"
-  FROM outages JOIN claimed USING (strip_id) ORDER BY last_seen_at`;
+  SELECT (SELECT user_id FROM strips WHERE id = strip_id) AS "userId", strip_id AS "stripId", last_seen_at AS "lastSeenAt"
+  FROM claimed ORDER BY last_seen_at`;
 
 /** An outage is claimed even while its rule is disabled, so that enabling the rule does not report old outages. */
-async function claimOutageAlerts(context: AlertContext, transaction: Transaction): Promise<Alert[]> {
-  const outages = await queryRows<Outage>(context.database, CLAIM_OUTAGES_SQL, [], transaction);
+async function buildOutageAlerts(context: AlertContext, outages: Outage[], transaction: Transaction): Promise<Alert[]> {
   const matches = await matchRules(context, "offline", outages, transaction);
   const reportedOutages = matches.filter(({ rule }) => rule.enabled).map(({ event }) => event);
   return (await attachStrips(context.database, reportedOutages, transaction)).map(({ event, strip }) => ({
@@ -55,15 +55,19 @@ async function claimOutageAlerts(context: AlertContext, transaction: Transaction
 export function createOutageJob(context: AlertContext): () => Promise<void> {
   let availableSince = context.clock.now();
 
+  async function claimOutages(transaction: Transaction): Promise<Outage[]> {
+    const now = context.clock.now();
+    availableSince = Math.min(availableSince, now);
+    const isInGracePeriod = now - availableSince <= TIMINGS.offlineAfterMs;
+    return isInGracePeriod ? [] : queryRows<Outage>(context.database, CLAIM_OUTAGES_SQL, [], transaction);
+  }
+
   return async () => {
     try {
       // Opening the transaction also probes the database during the grace period.
-      await raiseAlerts(context, async (transaction) => {
-        const now = context.clock.now();
-        availableSince = Math.min(availableSince, now);
-        const isInGracePeriod = now - availableSince <= TIMINGS.offlineAfterMs;
-        return isInGracePeriod ? [] : claimOutageAlerts(context, transaction);
-      });
+      await raiseAlerts(context, claimOutages, (outages, transaction) =>
+        buildOutageAlerts(context, outages, transaction),
+      );
     } catch (error) {
       availableSince = Infinity;
       throw error;

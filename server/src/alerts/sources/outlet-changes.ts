@@ -43,10 +43,16 @@ async function processChanges(context: AlertContext, events: OutletChangedEvent[
     .filter(({ event, rule }) => rule.enabled || isOffAfterOutage(event))
     .map(({ event, rule }) => ({ ...event, isRuleEnabled: rule.enabled }));
   if (candidates.length === 0) return;
-  await raiseAlerts(context, async (transaction) => {
-    const changes = await attachStrips(context.database, candidates, transaction);
-    return buildAlerts(changes.filter((change) => change.event.isRuleEnabled || isProtectedOutletOff(change)));
-  });
+  // Grouped, so that no batch boundary falls between the changes of one strip.
+  const groups = [...groupBy(candidates, (event) => event.stripId).values()];
+  await raiseAlerts(
+    context,
+    () => groups,
+    async (batch, transaction) => {
+      const changes = await attachStrips(context.database, batch.flat(), transaction);
+      return buildAlerts(changes.filter((change) => change.event.isRuleEnabled || isProtectedOutletOff(change)));
+    },
+  );
 }
 
 /** Buffers the latest change of each outlet, and returns the job that turns the buffer into alerts. */

@@ -1,5 +1,6 @@
 import { Op, type Transaction } from "sequelize";
 import { queryRows } from "../../db/query.ts";
+import { splitIntoBatches } from "../../split-into-batches.ts";
 import { describeOverConsumption } from "../alert-texts.ts";
 import { EventBuffer } from "../event-buffer.ts";
 import { raiseAlerts, type Alert } from "../history.ts";
@@ -46,11 +47,11 @@ async function updateStreaks(context: AlertContext, spans: ReadingSpan[]): Promi
 }
 
 /** The conditional update lets a rule fire once per cooldown, whichever process gets there first. */
-async function claimStreakAlerts(
-  { database, models, clock }: AlertContext,
+async function claimStreaks(
+  { models, clock }: AlertContext,
   streaks: RuleStreak[],
   transaction: Transaction,
-): Promise<Alert[]> {
+): Promise<RuleStreak[]> {
   const now = clock.now();
   const cooldownStart = new Date(now - ALERT_TIMINGS.overConsumptionCooldownMs);
   const where = {
@@ -62,18 +63,31 @@ async function claimStreakAlerts(
     { where, returning: true, transaction },
   );
   const firedRuleIds = new Set(rules.map((rule) => rule.id));
-  const firedStreaks = streaks.filter((streak) => firedRuleIds.has(streak.ruleId));
-  return (await attachStrips(database, firedStreaks, transaction)).map(({ event, strip }) => ({
+  return streaks.filter((streak) => firedRuleIds.has(streak.ruleId));
+}
+
+async function buildStreakAlerts(
+  { database, clock }: AlertContext,
+  streaks: RuleStreak[],
+  transaction: Transaction,
+): Promise<Alert[]> {
+  return (await attachStrips(database, streaks, transaction)).map(({ event, strip }) => ({
     strip,
     text: describeOverConsumption(strip, event.thresholdW, event.lastWatts),
-    pushDueAt: now + PUSH_DELAYS.overConsumptionMs,
+    pushDueAt: clock.now() + PUSH_DELAYS.overConsumptionMs,
   }));
 }
 
 async function processSpans(context: AlertContext, spans: ReadingSpan[]): Promise<void> {
-  const completeStreaks = (await updateStreaks(context, spans)).filter(isStreakComplete);
+  const streaks: RuleStreak[] = [];
+  for (const batch of splitIntoBatches(spans)) streaks.push(...(await updateStreaks(context, batch)));
+  const completeStreaks = streaks.filter(isStreakComplete);
   if (completeStreaks.length === 0) return;
-  await raiseAlerts(context, (transaction) => claimStreakAlerts(context, completeStreaks, transaction));
+  await raiseAlerts(
+    context,
+    (transaction) => claimStreaks(context, completeStreaks, transaction),
+    (batch, transaction) => buildStreakAlerts(context, batch, transaction),
+  );
 }
 
 /** Buffers one span of readings per strip, and returns the job that checks the buffer against the rules. */
