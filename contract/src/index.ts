@@ -1,3 +1,5 @@
+export * from "./bidi.ts";
+export * from "./durations.ts";
 export * from "./errors.ts";
 export * from "./limits.ts";
 export * from "./live-events.ts";

@@ -1,6 +1,4 @@
-const SECOND_MS = 1000;
-const MINUTE_MS = 60 * SECOND_MS;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+import { DAY_MS, MINUTE_MS, SECOND_MS } from "./durations.ts";
 
 export const TIMINGS = {
   commandTimeoutMs: 10 * SECOND_MS,
@@ -11,6 +9,8 @@ export const TIMINGS = {
   commandSendMarginMs: 200,
   /** A connection that received nothing for this long before a command's deadline is reset. */
   connectionSilenceMs: 5 * SECOND_MS,
+  /** A retry counts the earlier acks as applied, which is true only for a short time. */
+  runRetryWindowMs: 10 * MINUTE_MS,
   offlineAfterMs: 120 * SECOND_MS,
   pairingLifetimeMs: 15 * MINUTE_MS,
   /** Counted from when the Wi-Fi details were sent to the strip. */

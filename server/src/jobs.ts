@@ -1,8 +1,6 @@
 import type { Logger } from "pino";
 import type { Clock, StopTask } from "./clock.ts";
 
-export const HOURLY_MS = 60 * 60 * 1000;
-
 /** Background jobs. A job never overlaps itself, and one that throws runs again at its next interval. */
 export class JobScheduler {
   private readonly stopTasks: StopTask[] = [];

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
-import type { AlertRule } from "@qabas/contract";
-import { insertNotifications, MINUTE_MS } from "../support/alerts.ts";
+import { MINUTE_MS, type AlertRule } from "@qabas/contract";
+import { insertNotifications } from "../support/alerts.ts";
 import { pairStrip } from "../support/index.ts";
 import { expect, getActiveScreen, openTab, test } from "./support/fixtures.ts";
 import { getStripCards, openStrip } from "./support/switching.ts";

@@ -1,10 +1,9 @@
+import { MINUTE_MS } from "@qabas/contract";
 import { pairStrip, requireSuccess } from "../support/index.ts";
 import { expectSignInScreen } from "./support/account-flows.ts";
 import { expect, getActiveScreen, test } from "./support/fixtures.ts";
 import { proxySocket, SNAPSHOT_PACKET } from "./support/socket-proxy.ts";
 import { getStripCards, getToggle, openStrip, restartApp, setVisibility } from "./support/switching.ts";
-
-const MINUTE_MS = 60_000;
 
 test("acceptance check 11: a start in airplane mode shows the banner, ages and disabled toggles", async ({
   page,

@@ -1,10 +1,9 @@
 import type { Locator, Page } from "@playwright/test";
+import { DAY_MS, HOUR_MS } from "@qabas/contract";
 import { insertEnergySamples } from "@qabas/dev/seed/energy-history.ts";
 import { pairStrip, type TestAccount, type TestServer } from "../support/index.ts";
 import { expect, getActiveScreen, test } from "./support/fixtures.ts";
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 const RIYADH_OFFSET_MS = 3 * HOUR_MS;
 
 /** Moves the clock to noon, and pairs a strip whose only samples are those given for that day. `null` is a gap. */

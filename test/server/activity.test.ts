@@ -1,4 +1,4 @@
-import type { ActivityItem, Page } from "@qabas/contract";
+import { DAY_MS, type ActivityItem, type Page } from "@qabas/contract";
 import { expect, test } from "vitest";
 import { sendCommand, startRun, switchOutlet, waitForRun } from "../support/commands.ts";
 import { connectPhone, pairStrip, registerAccount, requireSuccess } from "../support/index.ts";
@@ -6,7 +6,6 @@ import { getRefusal } from "../support/refusal.ts";
 import { startSuiteServer } from "../support/suite.ts";
 
 const server = await startSuiteServer();
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function setUp() {
   const account = await registerAccount(server);

@@ -1,4 +1,4 @@
-import type { EnergyReport } from "@qabas/contract";
+import { MINUTE_MS, type EnergyReport } from "@qabas/contract";
 import { insertEnergySamples, seedEnergyHistory } from "@qabas/dev/seed/energy-history.ts";
 import { afterAll, afterEach, describe, expect, it } from "vitest";
 import {
@@ -10,8 +10,6 @@ import {
   type PairedStrip,
   type PairStripOptions,
 } from "../support/index.ts";
-
-const MINUTE_MS = 60_000;
 
 const server = await startTestServer({ environment: { CLUSTER: "true", LOG_LEVEL: "silent" } });
 afterAll(() => server.close());

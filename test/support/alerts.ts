@@ -2,8 +2,6 @@ import { randomUUID } from "node:crypto";
 import type { AlertRule, Notification, Page, PushToken } from "@qabas/contract";
 import { registerAccount, requireSuccess, waitUntil, type TestServer } from "./index.ts";
 
-export const MINUTE_MS = 60_000;
-
 export function removeIsolates(text: string) {
   return text.replace(/[\u2066-\u2069]/g, "");
 }

@@ -1,10 +1,10 @@
+import { isolateName } from "@qabas/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useRouteParams } from "../navigation/routes";
 import { MissingStripScreen } from "../screens/strip/MissingStripScreen";
 import { useAlertRules } from "../state/alert-rules-store";
 import { useStripList } from "../state/strips-store";
-import { isolateName } from "../text/bidi";
 import { describeError } from "../text/error-text";
 import { ErrorState } from "../ui/ErrorState";
 import { Screen } from "../ui/Screen";

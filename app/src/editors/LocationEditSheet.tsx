@@ -1,8 +1,7 @@
-import { locationInputSchema, type Location } from "@qabas/contract";
+import { isolateName, locationInputSchema, type Location } from "@qabas/contract";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { createLocation, deleteLocation, renameLocation } from "../state/locations-store";
-import { isolateName } from "../text/bidi";
 import { Sheet } from "../ui/Sheet";
 import { useEditorForm } from "./components/use-editor-form";
 

@@ -1,4 +1,4 @@
-import { modeInputSchema, type ModeInput } from "@qabas/contract";
+import { isolateName, modeInputSchema, type ModeInput } from "@qabas/contract";
 import { useStore } from "@tanstack/react-form";
 import Plug from "lucide-react-native/icons/plug";
 import { useEffect, useRef, useState, type ReactElement } from "react";
@@ -8,7 +8,6 @@ import * as z from "zod";
 import { useAppNavigation, useRouteParams } from "../navigation/routes";
 import { deleteMode, modesStore, saveMode } from "../state/modes-store";
 import { getStrip, useStripList } from "../state/strips-store";
-import { isolateName } from "../text/bidi";
 import { joinDetails } from "../text/format";
 import { EmptyState } from "../ui/EmptyState";
 import { Screen } from "../ui/Screen";

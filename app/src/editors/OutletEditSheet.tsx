@@ -1,4 +1,4 @@
-import { OUTLET_ICONS, outletInputSchema, type OutletIcon, type OutletPatch } from "@qabas/contract";
+import { isolateName, OUTLET_ICONS, outletInputSchema, type OutletIcon, type OutletPatch } from "@qabas/contract";
 import Shield from "lucide-react-native/icons/shield";
 import Star from "lucide-react-native/icons/star";
 import { useState, type ReactElement } from "react";
@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 import { closeOutletEditor, useOutletEditorStore, type OutletAddress } from "../state/outlet-editor-store";
 import { editOutlet } from "../state/strip-actions";
 import { useStripDetails, type OutletDetails } from "../state/strips-store";
-import { isolateName } from "../text/bidi";
 import { joinDetails } from "../text/format";
 import { outletIcons } from "../ui/icons";
 import { Sheet } from "../ui/Sheet";

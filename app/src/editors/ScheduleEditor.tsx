@@ -1,4 +1,4 @@
-import { scheduleInputSchema, WEEKDAYS, type Schedule, type ScheduleInput } from "@qabas/contract";
+import { isolateName, scheduleInputSchema, WEEKDAYS, type Schedule, type ScheduleInput } from "@qabas/contract";
 import { useStore, type AnyFormState } from "@tanstack/react-form";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,7 +7,6 @@ import { TimeZoneNotice } from "../screens/schedules/TimeZoneNotice";
 import { MissingStripScreen } from "../screens/strip/MissingStripScreen";
 import { createSchedule, deleteSchedule, editSchedule, useSchedules } from "../state/schedules-store";
 import { useStripDetails, type StripDetails } from "../state/strips-store";
-import { isolateName } from "../text/bidi";
 import { describeSchedule } from "../text/schedule-text";
 import { Screen } from "../ui/Screen";
 import { Shimmer } from "../ui/Shimmer";

@@ -1,4 +1,4 @@
-import { stripInputSchema } from "@qabas/contract";
+import { isolateName, stripInputSchema } from "@qabas/contract";
 import LockOpen from "lucide-react-native/icons/lock-open";
 import Wifi from "lucide-react-native/icons/wifi";
 import { useState, type ReactElement } from "react";
@@ -9,7 +9,6 @@ import { isServerEncrypted } from "../state/connection";
 import { locationChoiceSchema, resolveLocationId } from "../state/location-choice";
 import { deleteStrip, editStrip } from "../state/strip-actions";
 import { useStripDetails, type StripDetails } from "../state/strips-store";
-import { isolateName } from "../text/bidi";
 import { ListRow } from "../ui/ListRow";
 import { Notice } from "../ui/Notice";
 import { Screen } from "../ui/Screen";

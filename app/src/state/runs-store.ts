@@ -7,15 +7,17 @@ import { mergeRun } from "./live/run-results";
 const RUN_HISTORY_LENGTH = 20;
 
 /** A run that this phone asked for, until the server is known to have stored it. */
-export const runRequestSchema = runSchema.omit({ done: true, applied: true, total: true, entries: true }).extend({
-  /** The run whose unconfirmed entries this one sends again. */
-  retriedRunId: z.string().nullable(),
-  /**
-   * `unanswered`: the server may or may not have started the run. `undelivered`: it had not by the deadline, so it
-   * never will. An error code is the server's refusal.
-   */
-  status: z.enum(["sending", "unanswered", "undelivered", ...(Object.keys(ERROR_STATUSES) as FailureCode[])]),
-});
+export const runRequestSchema = runSchema
+  .omit({ retryableUntil: true, done: true, applied: true, total: true, entries: true })
+  .extend({
+    /** The run whose unconfirmed entries this one sends again. */
+    retriedRunId: z.string().nullable(),
+    /**
+     * `unanswered`: the server may or may not have started the run. `undelivered`: it had not by the deadline, so it
+     * never will. An error code is the server's refusal.
+     */
+    status: z.enum(["sending", "unanswered", "undelivered", ...(Object.keys(ERROR_STATUSES) as FailureCode[])]),
+  });
 export type RunRequest = z.infer<typeof runRequestSchema>;
 
 interface RunsState {

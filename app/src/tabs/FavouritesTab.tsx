@@ -1,4 +1,4 @@
-import type { Location } from "@qabas/contract";
+import { isolateName, type Location } from "@qabas/contract";
 import Star from "lucide-react-native/icons/star";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,7 +11,6 @@ import { useLocations } from "../state/locations-store";
 import type { OutletAddress } from "../state/outlet-editor-store";
 import { useOnOutletCount } from "../state/strip-totals";
 import { useStripList, type StripDetails } from "../state/strips-store";
-import { isolateName } from "../text/bidi";
 import { joinDetails } from "../text/format";
 import { EmptyState } from "../ui/EmptyState";
 import { listContentStyles, useGridMetrics } from "../ui/metrics";

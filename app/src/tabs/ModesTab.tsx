@@ -1,4 +1,4 @@
-import type { Mode } from "@qabas/contract";
+import { isolateName, type Mode } from "@qabas/contract";
 import History from "lucide-react-native/icons/history";
 import Layers from "lucide-react-native/icons/layers";
 import Play from "lucide-react-native/icons/play";
@@ -11,7 +11,6 @@ import { useAppNavigation } from "../navigation/routes";
 import { useIsLive } from "../state/connection-store";
 import { useModes } from "../state/modes-store";
 import { runMode } from "../state/run-actions";
-import { isolateName } from "../text/bidi";
 import { describeError } from "../text/error-text";
 import { EmptyState } from "../ui/EmptyState";
 import { ErrorState } from "../ui/ErrorState";

@@ -1,7 +1,6 @@
+import { MINUTE_MS, formatWatts } from "@qabas/contract";
 import { expect, test } from "vitest";
-import { formatAge, formatDuration, formatKilowattHours, formatTime, formatWatts } from "./format";
-
-const MINUTE_MS = 60_000;
+import { formatAge, formatDuration, formatKilowattHours, formatTime } from "./format";
 
 test.each([
   [0, "0.0"],

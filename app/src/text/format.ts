@@ -1,21 +1,13 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, isolateLeftToRight } from "@qabas/contract";
 import dayjs, { type Dayjs } from "dayjs";
 import arabicLocale from "dayjs/locale/ar";
 import utc from "dayjs/plugin/utc";
-import { isolateLeftToRight } from "./bidi";
 import { t } from "./i18n";
 
 dayjs.extend(utc);
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
-
 /** An ISO 8601 string, or milliseconds since the epoch. */
 type Instant = string | number;
-
-export function formatWatts(watts: number): string {
-  return isolateLeftToRight(`${watts.toFixed(1)}\u00a0W`);
-}
 
 export function formatKilowattHours(energyWh: number): string {
   // Rounded before the division: 1.005 has no exact binary form, and would round down.

@@ -1,10 +1,8 @@
-import { WEEKDAYS, type ScheduleInput, type Weekday } from "@qabas/contract";
+import { DAY_MS, isolateLeftToRight, isolateName, WEEKDAYS, type ScheduleInput, type Weekday } from "@qabas/contract";
 import type { StripDetails } from "../state/live/strip-details";
-import { isolateLeftToRight, isolateName } from "./bidi";
 import { formatTime } from "./format";
 import { t } from "./i18n";
 
-const DAY_MS = 86_400_000;
 const NEARBY_DAYS = ["yesterday", "today", "tomorrow"] as const;
 
 type OutletNames = readonly Pick<StripDetails["outlets"][number], "index" | "name">[];

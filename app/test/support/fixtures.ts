@@ -87,6 +87,7 @@ export const run: contract.Run = {
   name: mode.name,
   createdAt: NOW,
   deadline: NOW,
+  retryableUntil: NOW,
   done: true,
   applied: 1,
   total: 1,

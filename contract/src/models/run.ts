@@ -19,6 +19,8 @@ export const runSchema = z.object({
   name: z.string(),
   createdAt: timestampSchema,
   deadline: timestampSchema,
+  /** A retry keeps the value of the run that it continues. */
+  retryableUntil: timestampSchema,
   done: z.boolean(),
   applied: z.int(),
   total: z.int(),

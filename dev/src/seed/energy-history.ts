@@ -1,7 +1,6 @@
-import type { OutletIcon, Strip } from "@qabas/contract";
+import { HOUR_MS, type OutletIcon, type Strip } from "@qabas/contract";
 import { queryDatabase } from "../database.ts";
 
-const HOUR_MS = 3_600_000;
 const HISTORY_HOURS = 31 * 24;
 const FRIDAY = 5;
 

@@ -1,7 +1,7 @@
+import { HOUR_MS } from "@qabas/contract";
 import { Op } from "sequelize";
 import type { ApiRouters, ServerContext } from "../context.ts";
 import type { AuthenticateToken } from "../http/caller.ts";
-import { HOURLY_MS } from "../jobs.ts";
 import { createAccountContext, type AccountContext } from "./account-context.ts";
 import { addAccountRoutes } from "./account-routes.ts";
 import type { Mailer } from "./mailer.ts";
@@ -32,7 +32,7 @@ export function startAccounts(
   addPasswordResetRoutes(context, routers.anonymous, mailer);
   addPlatformSignInRoutes(context, routers.anonymous, platformIssuers);
   addAccountRoutes(context, routers.authenticated);
-  context.jobs.scheduleJob("end idle sessions", HOURLY_MS, () => endIdleSessions(context));
-  context.jobs.scheduleJob("delete expired reset codes and nonces", HOURLY_MS, () => deleteExpiredSecrets(context));
+  context.jobs.scheduleJob("end idle sessions", HOUR_MS, () => endIdleSessions(context));
+  context.jobs.scheduleJob("delete expired reset codes and nonces", HOUR_MS, () => deleteExpiredSecrets(context));
   return { authenticateToken: context.authenticator.authenticateToken };
 }

@@ -1,16 +1,15 @@
-import { TIMINGS } from "@qabas/contract";
+import { HOUR_MS, TIMINGS } from "@qabas/contract";
 import { LRUCache } from "lru-cache";
 import type { ServerContext } from "../context.ts";
 import { createBatcher } from "../db/batcher.ts";
 import { queryRows } from "../db/query.ts";
 import type { AuthenticateToken, Caller } from "../http/caller.ts";
-import { HOURLY_MS } from "../jobs.ts";
 import { hashSecret } from "../secrets.ts";
 
 const MAXIMUM_CACHED_SESSIONS = 50_000;
 
 /** `last_used_at` is written at most this often, and a cached session is read again when that write is due. */
-const LAST_USE_PRECISION_MS = HOURLY_MS;
+const LAST_USE_PRECISION_MS = HOUR_MS;
 
 const SELECT_SESSIONS_SQL = `
   SELECT id AS "sessionId", user_id AS "userId", token_hash AS "tokenHash", last_used_at AS "lastUsedAt"

@@ -1,10 +1,9 @@
-import { TIMINGS } from "@qabas/contract";
+import { HOUR_MS, TIMINGS } from "@qabas/contract";
 import type { Router } from "express";
 import type { ServerContext } from "../context.ts";
 import { queryRows } from "../db/query.ts";
 import { getCaller } from "../http/caller.ts";
 import { parseIdParameter, parseInput } from "../http/request-input.ts";
-import { HOURLY_MS } from "../jobs.ts";
 import { findOwnedStrip } from "../strips/ownership.ts";
 import { activityQuerySchema, readActivity } from "./read-activity.ts";
 
@@ -21,7 +20,7 @@ export function startActivity({ database, models, jobs, clock }: ServerContext, 
     response.json(await readActivity(database, strip.id, parseInput(activityQuerySchema, request.query).cursor));
   });
 
-  jobs.scheduleJob("delete old activity", HOURLY_MS, async () => {
+  jobs.scheduleJob("delete old activity", HOUR_MS, async () => {
     const cutoff = new Date(clock.now() - TIMINGS.historyRetentionMs);
     for (const sql of DELETE_OLD_HISTORY_SQL) await queryRows(database, sql, [cutoff]);
   });

@@ -1,6 +1,6 @@
-import type { Action, FiringResult, Notification } from "@qabas/contract";
+import { formatWatts, isolateLeftToRight, type Action, type FiringResult, type Notification } from "@qabas/contract";
 import type { OutletChangedEvent } from "../events.ts";
-import { formatOutlets, formatPlural, formatStrip, formatWatts, isolateValue } from "./phrases.ts";
+import { formatOutlets, formatPlural, formatStrip } from "./phrases.ts";
 import type { StripLabels } from "./strip-labels.ts";
 
 export type AlertText = Pick<Notification, "ruleType" | "severity" | "title" | "body">;
@@ -56,7 +56,7 @@ export function describeProtectedOutletsOff(strip: StripLabels, outletIndexes: n
 }
 
 export function describeFiring(strip: StripLabels, firing: FiringOutcome): AlertText {
-  const subject = firing.kind === "timer" ? "المؤقّت" : `جدول الساعة ${isolateValue(firing.name)}`;
+  const subject = firing.kind === "timer" ? "المؤقّت" : `جدول الساعة ${isolateLeftToRight(firing.name)}`;
   const task = `${ACTION_NAMES[firing.action]} ${formatOutlets(strip, firing.outletIndexes)}`;
   const stripPhrase = formatStrip(strip);
   if (firing.result === "ok") {

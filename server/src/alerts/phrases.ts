@@ -1,27 +1,14 @@
+import { isolateName } from "@qabas/contract";
 import type { StripLabels } from "./strip-labels.ts";
 
 export type StripName = Pick<StripLabels, "name" | "locationName">;
 type PluralForms = Partial<Record<Intl.LDMLPluralRule, string>> & { other: string };
 
-const DIRECTION_CONTROL = /[\u202a-\u202e\u2066-\u2069]/g;
 const pluralRules = new Intl.PluralRules("ar");
 
 /** Picks the Arabic plural form for `count`, and replaces `#` with it. */
 export function formatPlural(count: number, forms: PluralForms): string {
   return (forms[pluralRules.select(count)] ?? forms.other).replace("#", String(count));
-}
-
-/** The isolate keeps a Latin name such as "TV 2" in order inside an Arabic sentence. */
-function isolateName(name: string): string {
-  return `\u2068${name.replace(DIRECTION_CONTROL, "")}\u2069`;
-}
-
-export function isolateValue(value: string): string {
-  return `\u2066${value}\u2069`;
-}
-
-export function formatWatts(watts: number): string {
-  return isolateValue(`${watts.toFixed(1)}\u00a0W`);
 }
 
 /** Includes the location, because strips in different shops or floors often share a name. */

@@ -1,6 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from "../strips/local-time.ts";
-
-const SECOND_MS = 1000;
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@qabas/contract";
 
 export const ALERT_TIMINGS = {
   pollIntervalMs: SECOND_MS,

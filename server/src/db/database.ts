@@ -49,7 +49,10 @@ export function createDatabasePools(databaseUrl: string): DatabasePools {
 
   const database = createPool(8);
   const commandDatabase = createPool(4);
-  commandDatabase.afterConnect(async (connection) => void (await (connection as Client).query(INDEX_LOOKUP_PLANS_SQL)));
+  commandDatabase.addHook(
+    "afterConnect",
+    async (connection) => void (await (connection as Client).query(INDEX_LOOKUP_PLANS_SQL)),
+  );
   return {
     database,
     commandDatabase,

@@ -1,8 +1,7 @@
+import { HOUR_MS } from "@qabas/contract";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { EnergyAccumulator, type Reading, type SampleDelta } from "./accumulator.ts";
-
-const HOUR_MS = 3_600_000;
 
 function createReading(seconds: number, ...watts: (number | null)[]): Reading {
   return { readAt: seconds * 1000, watts };

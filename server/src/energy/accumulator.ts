@@ -1,5 +1,4 @@
-import { TIMINGS } from "@qabas/contract";
-import { HOUR_MS } from "../strips/local-time.ts";
+import { HOUR_MS, TIMINGS } from "@qabas/contract";
 
 /** Channel 0 is the whole strip, and channel n + 1 is outlet n. */
 export function toChannel(outletIndex: number | null): number {

@@ -1,7 +1,7 @@
-import type { EnergyRange } from "@qabas/contract";
+import { DAY_MS, HOUR_MS, type EnergyRange } from "@qabas/contract";
 import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc.js";
-import { DAY_MS, findFirstInstant, HOUR_MS, toLocalTime } from "../strips/local-time.ts";
+import { findFirstInstant, toLocalTime } from "../strips/local-time.ts";
 
 dayjs.extend(utc);
 

@@ -1,9 +1,8 @@
-import { energyQuerySchema } from "@qabas/contract";
+import { energyQuerySchema, HOUR_MS } from "@qabas/contract";
 import dayjs from "dayjs";
 import type { ApiRouters, ServerContext } from "../context.ts";
 import { getCaller } from "../http/caller.ts";
 import { parseIdParameter, parseInput } from "../http/request-input.ts";
-import { HOURLY_MS } from "../jobs.ts";
 import { findOwnedStrip } from "../strips/ownership.ts";
 import { EnergyRecorder } from "./recorder.ts";
 import { readEnergyReport } from "./report.ts";
@@ -18,7 +17,7 @@ export function startEnergy(context: ServerContext, routers: ApiRouters): { stop
   const recorder = new EnergyRecorder(database);
   events.on("reading", (reading) => recorder.recordReading(reading));
   jobs.scheduleJob("flush energy readings", FLUSH_INTERVAL_MS, () => recorder.flushReadings());
-  jobs.scheduleJob("delete old energy samples", HOURLY_MS, () =>
+  jobs.scheduleJob("delete old energy samples", HOUR_MS, () =>
     deleteSamplesBefore(database, dayjs(clock.now()).subtract(RETENTION_MONTHS, "month").toDate()),
   );
 

@@ -1,5 +1,4 @@
-import type { EnergyTotals } from "@qabas/contract";
-import { HOUR_MS, MINUTE_MS } from "../strips/local-time.ts";
+import { HOUR_MS, MINUTE_MS, type EnergyTotals } from "@qabas/contract";
 import type { StoredSample } from "./sample-store.ts";
 
 /** Drops the floating-point noise that thousands of additions leave. */

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import {
+  HOUR_MS,
   LIMITS,
   TIMINGS,
   type Pairing,
@@ -12,7 +13,6 @@ import type * as z from "zod";
 import type { ServerContext } from "../context.ts";
 import { ApiError, requireFound } from "../http/api-error.ts";
 import { WindowLimit } from "../http/window-limit.ts";
-import { HOURLY_MS } from "../jobs.ts";
 import { generateSecret, hashSecret } from "../secrets.ts";
 import type { StripRow } from "../strips/models.ts";
 import { findOwnedLocation } from "../strips/ownership.ts";
@@ -21,7 +21,7 @@ import { claimStrip } from "./claim-strip.ts";
 import { isTlsUrl, type GatewayAddresses } from "./gateway-addresses.ts";
 import type { PairingModel, PairingRow } from "./pairing-model.ts";
 
-const EXPIRED_PAIRING_RETENTION_MS = 24 * HOURLY_MS;
+const EXPIRED_PAIRING_RETENTION_MS = 24 * HOUR_MS;
 
 export class PairingService {
   private readonly rateLimit = new WindowLimit("pairings", LIMITS.pairingsPerHour, 3600);
@@ -31,7 +31,7 @@ export class PairingService {
     private readonly Pairing: PairingModel,
     private readonly addresses: GatewayAddresses,
   ) {
-    context.jobs.scheduleJob("delete expired pairings", HOURLY_MS, () => {
+    context.jobs.scheduleJob("delete expired pairings", HOUR_MS, () => {
       const cutoff = new Date(context.clock.now() - EXPIRED_PAIRING_RETENTION_MS);
       return Pairing.destroy({ where: { expiresAt: { [Op.lt]: cutoff } } });
     });

@@ -13,6 +13,7 @@ export interface RunRow extends RunKey, Pick<Run, "kind" | "subjectId" | "name" 
   retriedRunId: string | null;
   createdAt: Date;
   deadline: Date;
+  retryableUntil: Date;
 }
 
 const RECENT_RUN_COUNT = 20;
@@ -20,7 +21,7 @@ const RECENT_RUN_COUNT = 20;
 // A pending entry with no command row: the process died between storing the run and storing its commands.
 const RUN_COLUMNS = `
   runs.user_id AS "userId", runs.id, kind, subject_id AS "subjectId", retried_run_id AS "retriedRunId", name,
-  created_at AS "createdAt", deadline, (
+  created_at AS "createdAt", deadline, retryable_until AS "retryableUntil", (
     SELECT coalesce(json_agg(json_build_object(
       'stripId', "stripId", 'outletIndex', "outletIndex", 'state', state, 'cmdId', "cmdId",
       'result', coalesce(
@@ -51,11 +52,11 @@ export async function readRunTargets(database: Sequelize, stripIds: string[]): P
 /** Returns, by index, whether each run was stored. A run whose id is taken is not. */
 export async function insertRuns(database: Sequelize, runs: RunRow[]): Promise<boolean[]> {
   const sql = `
-    INSERT INTO runs (user_id, id, kind, subject_id, retried_run_id, name, created_at, deadline, entries)
-    SELECT "userId", id, kind, "subjectId", "retriedRunId", name, "createdAt", deadline, entries
+    INSERT INTO runs (user_id, id, kind, subject_id, retried_run_id, name, created_at, deadline, retryable_until, entries)
+    SELECT "userId", id, kind, "subjectId", "retriedRunId", name, "createdAt", deadline, "retryableUntil", entries
     FROM ROWS FROM (json_to_recordset($1) AS (
       "userId" uuid, id text, kind text, "subjectId" uuid, "retriedRunId" text, name text,
-      "createdAt" timestamptz, deadline timestamptz, entries json
+      "createdAt" timestamptz, deadline timestamptz, "retryableUntil" timestamptz, entries json
     )) WITH ORDINALITY
     WHERE (SELECT true FROM users WHERE users.id = "userId" FOR KEY SHARE SKIP LOCKED)
     ORDER BY "userId", id, ordinality

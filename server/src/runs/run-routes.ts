@@ -3,7 +3,7 @@ import type { Request, Response, Router } from "express";
 import { hasExpired, parseLifetime } from "../commands/command-deadline.ts";
 import { createRefusalError } from "../commands/command-service.ts";
 import type { ServerContext } from "../context.ts";
-import { requireFound } from "../http/api-error.ts";
+import { ApiError, requireFound } from "../http/api-error.ts";
 import { getCaller } from "../http/caller.ts";
 import { parseIdParameter, parseInput } from "../http/request-input.ts";
 import type { ModeStore } from "../modes/mode-store.ts";
@@ -67,13 +67,13 @@ export function addRunRoutes(context: ServerContext, router: Router, runs: RunSe
   });
 
   router.post("/runs/:runId/retry", async (request, response) => {
-    const { id, kind, subjectId, name, entries } = await findRequestedRun(request, response);
+    const { id, kind, subjectId, name, entries, retryableUntil } = await findRequestedRun(request, response);
     const isSettled = ({ result }: Run["entries"][number]): boolean => result === "acked" || result === "protected";
-    await respondWithRun(request, response, { kind, subjectId, retriedRunId: id }, async () => ({
-      name,
-      entries: entries.filter((entry) => !isSettled(entry)),
-      settledEntries: entries.filter(isSettled),
-    }));
+    await respondWithRun(request, response, { kind, subjectId, retriedRunId: id }, async () => {
+      if (clock.now() > Date.parse(retryableUntil)) throw new ApiError("expired", "retryableUntil has passed");
+      const carriedOver = { entries: entries.filter(isSettled), retryableUntil };
+      return { name, entries: entries.filter((entry) => !isSettled(entry)), carriedOver };
+    });
   });
 
   router.get("/runs", async (_request, response) => {

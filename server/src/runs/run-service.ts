@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import {
   summarizeRun,
+  TIMINGS,
   type CommandSource,
   type ErrorCode,
   type ModeEntry,
   type Run,
-  type RunEntry,
   type RunEntryResult,
   type RunKind,
 } from "@qabas/contract";
@@ -33,8 +33,8 @@ export interface RunIdentity extends RunKey, Pick<Run, "kind" | "subjectId"> {
 export interface RunContent {
   name: string;
   entries: ModeEntry[];
-  /** Entries of a retried run that are not sent again. */
-  settledEntries?: RunEntry[];
+  /** From a retried run: the entries that are not sent again, and the end of its retry window. */
+  carriedOver?: Pick<Run, "entries" | "retryableUntil">;
 }
 
 const SOURCES_BY_KIND: Record<RunKind, CommandSource> = {
@@ -50,8 +50,12 @@ const RESULTS_BY_REFUSAL: Partial<Record<ErrorCode, RunEntryResult>> = {
   outlet_protected: "protected",
 };
 
-function toRun({ id, kind, subjectId, name, createdAt, deadline, entries }: RunRow): Run {
-  const times = { createdAt: createdAt.toISOString(), deadline: deadline.toISOString() };
+function toRun({ id, kind, subjectId, name, createdAt, deadline, retryableUntil, entries }: RunRow): Run {
+  const times = {
+    createdAt: createdAt.toISOString(),
+    deadline: deadline.toISOString(),
+    retryableUntil: retryableUntil.toISOString(),
+  };
   return { id, kind, subjectId, name, ...times, ...summarizeRun(entries), entries };
 }
 
@@ -90,7 +94,8 @@ export class RunService {
       name: request.name,
       createdAt: new Date(lifetime.createdAt),
       deadline: new Date(lifetime.deadline),
-      entries: [...plan.entries, ...(request.settledEntries ?? [])],
+      retryableUntil: new Date(request.carriedOver?.retryableUntil ?? lifetime.createdAt + TIMINGS.runRetryWindowMs),
+      entries: [...plan.entries, ...(request.carriedOver?.entries ?? [])],
     };
     if (!(await this.insertRun(row))) return requireFound(await this.findRepeatedRun(request), "account");
 

@@ -1,5 +1,4 @@
-import type { Action, FiringResult, RunEntryResult } from "@qabas/contract";
-import { MINUTE_MS } from "../strips/local-time.ts";
+import { MINUTE_MS, type Action, type FiringResult, type RunEntryResult } from "@qabas/contract";
 
 /** A firing that is later than this is never sent. */
 export const MAXIMUM_LATENESS_MS = 5 * MINUTE_MS;

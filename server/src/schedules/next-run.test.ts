@@ -1,10 +1,8 @@
-import { WEEKDAYS } from "@qabas/contract";
+import { DAY_MS, MINUTE_MS, WEEKDAYS } from "@qabas/contract";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { findNextRun, type Recurrence } from "./next-run.ts";
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 1440 * MINUTE_MS;
 const STEP_MS = 15 * MINUTE_MS;
 
 function findNextRunText(recurrence: Recurrence, timeZone: string, after: string) {

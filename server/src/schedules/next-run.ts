@@ -1,5 +1,5 @@
-import type { ScheduleInput, Weekday } from "@qabas/contract";
-import { DAY_MS, findFirstInstant } from "../strips/local-time.ts";
+import { DAY_MS, type ScheduleInput, type Weekday } from "@qabas/contract";
+import { findFirstInstant } from "../strips/local-time.ts";
 
 export type Recurrence = Pick<ScheduleInput, "time" | "days">;
 

@@ -1,9 +1,8 @@
 import { randomUUID } from "node:crypto";
-import type { Timer, TimerInput } from "@qabas/contract";
+import { DAY_MS, MINUTE_MS, type Timer, type TimerInput } from "@qabas/contract";
 import { Op, type ModelStatic } from "sequelize";
 import type { ServerContext } from "../context.ts";
 import { ApiError, requireFound } from "../http/api-error.ts";
-import { DAY_MS, MINUTE_MS } from "../strips/local-time.ts";
 import { findOwnedStrip } from "../strips/ownership.ts";
 import { defineTimerModel, type TimerRow } from "./models.ts";
 

@@ -1,11 +1,8 @@
+import { DAY_MS, MINUTE_MS } from "@qabas/contract";
 import { LRUCache } from "lru-cache";
 import { getUtcOffsetMinutes } from "./time-zone.ts";
 
 // A local time is a wall-clock reading, encoded as the epoch milliseconds of the same reading in UTC.
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 
 export function toLocalTime(timeZone: string, instant: number): number {
   return instant + getUtcOffsetMinutes(timeZone, instant) * MINUTE_MS;

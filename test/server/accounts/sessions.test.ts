@@ -1,8 +1,7 @@
+import { DAY_MS } from "@qabas/contract";
 import { afterAll, describe, expect, test } from "vitest";
 import { bindAccount, connectPhone, registerAccount, startTestServer } from "../../support/index.ts";
 import { startSecondSession } from "./second-session.ts";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const server = await startTestServer();
 afterAll(() => server.close());

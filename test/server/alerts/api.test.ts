@@ -1,6 +1,6 @@
-import type { AlertRule, Notification, Page } from "@qabas/contract";
+import { MINUTE_MS, type AlertRule, type Notification, type Page } from "@qabas/contract";
 import { afterAll, afterEach, describe, expect, it } from "vitest";
-import { insertNotifications, MINUTE_MS, setUpAlertAccount } from "../../support/alerts.ts";
+import { insertNotifications, setUpAlertAccount } from "../../support/alerts.ts";
 import { connectPhone, pairStrip, registerAccount, startTestServer } from "../../support/index.ts";
 
 const server = await startTestServer();

@@ -1,6 +1,7 @@
+import { MINUTE_MS } from "@qabas/contract";
 import { queryDatabase, replaceDatabaseName } from "@qabas/dev/database.ts";
 import { afterAll, afterEach, describe, expect, it } from "vitest";
-import { MINUTE_MS, setUpAlertAccount } from "../../support/alerts.ts";
+import { setUpAlertAccount } from "../../support/alerts.ts";
 import {
   connectPhone,
   pairStrip,

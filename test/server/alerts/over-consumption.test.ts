@@ -1,5 +1,6 @@
+import { MINUTE_MS } from "@qabas/contract";
 import { afterAll, afterEach, describe, expect, it } from "vitest";
-import { MINUTE_MS, setUpAlertAccount } from "../../support/alerts.ts";
+import { setUpAlertAccount } from "../../support/alerts.ts";
 import { bindAccount, pairStrip, startTestServer, waitUntil, type PairStripOptions } from "../../support/index.ts";
 
 const server = await startTestServer({ environment: { CLUSTER: "true" } });

@@ -2,10 +2,10 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import { json } from "node:stream/consumers";
-import type { PushToken, Session } from "@qabas/contract";
+import { MINUTE_MS, type PushToken, type Session } from "@qabas/contract";
 import { createRelayPushSender } from "@qabas/server";
 import { afterAll, afterEach, describe, expect, it } from "vitest";
-import { createPushToken, MINUTE_MS, setUpAlertAccount } from "../../support/alerts.ts";
+import { createPushToken, setUpAlertAccount } from "../../support/alerts.ts";
 import {
   connectPhone,
   createApiClient,

@@ -1,5 +1,6 @@
+import { MINUTE_MS } from "@qabas/contract";
 import { afterAll, afterEach, describe, expect, it } from "vitest";
-import { MINUTE_MS, setUpAlertAccount } from "../../support/alerts.ts";
+import { setUpAlertAccount } from "../../support/alerts.ts";
 import { connectPhone, pairStrip, requireSuccess, startTestServer, waitUntil } from "../../support/index.ts";
 import { DAILY_SCHEDULE } from "../../support/schedules.ts";
 

@@ -1,9 +1,9 @@
-import type { AlertRule } from "@qabas/contract";
+import { formatWatts, type AlertRule } from "@qabas/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ruleIcons } from "../../screens/alerts/rule-icons";
-import { formatWatts, joinDetails } from "../../text/format";
+import { joinDetails } from "../../text/format";
 import { Card } from "../../ui/Card";
 import { ListRow } from "../../ui/ListRow";
 import { SegmentedChoice, type Choice } from "../../ui/SegmentedChoice";

@@ -1,9 +1,8 @@
-import type { AlertRule } from "@qabas/contract";
+import { isolateName, type AlertRule } from "@qabas/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppNavigation } from "../../navigation/routes";
 import type { StripDetails } from "../../state/strips-store";
-import { isolateName } from "../../text/bidi";
 import { joinDetails } from "../../text/format";
 import { ListRow } from "../../ui/ListRow";
 import { SectionHeading } from "../../ui/SectionHeading";

@@ -1,10 +1,10 @@
+import { isolateName } from "@qabas/contract";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import Search from "lucide-react-native/icons/search";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
-import { isolateName } from "../../text/bidi";
 import { outletIcons } from "../../ui/icons";
 import { useFontScale } from "../../ui/metrics";
 import { SegmentedChoice } from "../../ui/SegmentedChoice";

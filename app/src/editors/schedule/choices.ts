@@ -1,8 +1,7 @@
-import { WEEKDAYS, type Action, type Weekday } from "@qabas/contract";
+import { isolateName, WEEKDAYS, type Action, type Weekday } from "@qabas/contract";
 import Power from "lucide-react-native/icons/power";
 import PowerOff from "lucide-react-native/icons/power-off";
 import type { StripDetails } from "../../state/strips-store";
-import { isolateName } from "../../text/bidi";
 import { t } from "../../text/i18n";
 import type { Choice } from "../../ui/SegmentedChoice";
 

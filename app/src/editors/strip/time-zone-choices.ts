@@ -1,6 +1,5 @@
-import type { TimeZoneOption } from "@qabas/contract";
+import { isolateLeftToRight, type TimeZoneOption } from "@qabas/contract";
 import { TIME_ZONE_CITIES } from "../../text/ar/time-zone-cities";
-import { isolateLeftToRight } from "../../text/bidi";
 import { joinDetails } from "../../text/format";
 import { t } from "../../text/i18n";
 import { getMissingTerms, getSearchTerms } from "../../text/search";

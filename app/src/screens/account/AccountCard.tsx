@@ -1,10 +1,9 @@
-import type { User } from "@qabas/contract";
+import { isolateLeftToRight, isolateName, type User } from "@qabas/contract";
 import Pencil from "lucide-react-native/icons/pencil";
 import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { isolateLeftToRight, isolateName } from "../../text/bidi";
 import { Card } from "../../ui/Card";
 import { IconKey } from "../../ui/IconKey";
 import { Text } from "../../ui/Text";

@@ -1,4 +1,4 @@
-import { currentPasswordSchema, passwordChangeSchema } from "@qabas/contract";
+import { currentPasswordSchema, isolateLeftToRight, passwordChangeSchema } from "@qabas/contract";
 import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
@@ -6,7 +6,6 @@ import { useEditorForm } from "../../editors/components/use-editor-form";
 import { useAppNavigation } from "../../navigation/routes";
 import { changePassword } from "../../state/account-store";
 import { useSessionStore } from "../../state/session-store";
-import { isolateLeftToRight } from "../../text/bidi";
 import { Notice } from "../../ui/Notice";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";

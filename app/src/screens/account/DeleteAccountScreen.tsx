@@ -1,4 +1,4 @@
-import { accountDeletionSchema, currentPasswordSchema } from "@qabas/contract";
+import { accountDeletionSchema, currentPasswordSchema, isolateLeftToRight } from "@qabas/contract";
 import Bell from "lucide-react-native/icons/bell";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import Layers from "lucide-react-native/icons/layers";
@@ -10,7 +10,6 @@ import { StyleSheet, View } from "react-native";
 import { useEditorForm } from "../../editors/components/use-editor-form";
 import { deleteAccount } from "../../state/account-store";
 import { useSessionStore } from "../../state/session-store";
-import { isolateLeftToRight } from "../../text/bidi";
 import { Card } from "../../ui/Card";
 import { requestConfirmation } from "../../ui/confirm";
 import { Notice } from "../../ui/Notice";

@@ -1,7 +1,7 @@
+import { isolateName } from "@qabas/contract";
 import type { ReactElement } from "react";
 import { useRouteParams } from "../../navigation/routes";
 import { useStripDetails } from "../../state/strips-store";
-import { isolateName } from "../../text/bidi";
 import { MissingStripScreen } from "../strip/MissingStripScreen";
 import { NotificationHistory } from "./NotificationHistory";
 

@@ -1,3 +1,4 @@
+import { isolateName } from "@qabas/contract";
 import ZapOff from "lucide-react-native/icons/zap-off";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -5,7 +6,6 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { getOutletChoices } from "../../editors/schedule/choices";
 import { useRouteParams } from "../../navigation/routes";
 import { useStripDetails, type StripDetails } from "../../state/strips-store";
-import { isolateName } from "../../text/bidi";
 import { Chip } from "../../ui/Chip";
 import { EmptyState } from "../../ui/EmptyState";
 import { Screen } from "../../ui/Screen";

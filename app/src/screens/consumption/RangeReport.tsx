@@ -1,4 +1,4 @@
-import type { EnergyQuery, EnergyReport } from "@qabas/contract";
+import { formatWatts, type EnergyQuery, type EnergyReport } from "@qabas/contract";
 import { useFocusEffect } from "@react-navigation/native";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import { useCallback, type ReactElement } from "react";
@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useEnergyReport } from "../../state/energy-store";
 import type { StripDetails } from "../../state/strips-store";
 import { describeError } from "../../text/error-text";
-import { formatKilowattHours, formatWatts, joinDetails } from "../../text/format";
+import { formatKilowattHours, joinDetails } from "../../text/format";
 import { Card } from "../../ui/Card";
 import { EmptyState } from "../../ui/EmptyState";
 import { ErrorState } from "../../ui/ErrorState";

@@ -1,5 +1,5 @@
-import type { EnergyRange, EnergyReport, Weekday } from "@qabas/contract";
-import { formatDate, formatKilowattHours, formatWatts } from "../../text/format";
+import { formatWatts, type EnergyRange, type EnergyReport, type Weekday } from "@qabas/contract";
+import { formatDate, formatKilowattHours } from "../../text/format";
 import { t } from "../../text/i18n";
 import { formatClockTime } from "../../text/schedule-text";
 

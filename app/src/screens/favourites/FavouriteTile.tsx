@@ -1,9 +1,8 @@
-import type { Outlet, Strip } from "@qabas/contract";
+import { isolateName, type Outlet, type Strip } from "@qabas/contract";
 import { memo, type ReactElement } from "react";
 import { openOutletEditor, type OutletAddress } from "../../state/outlet-editor-store";
 import { editOutlet } from "../../state/strip-actions";
 import { useStrip } from "../../state/strips-store";
-import { isolateName } from "../../text/bidi";
 import { describeError } from "../../text/error-text";
 import { joinDetails } from "../../text/format";
 import { t } from "../../text/i18n";

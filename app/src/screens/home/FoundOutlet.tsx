@@ -1,8 +1,8 @@
+import { isolateName } from "@qabas/contract";
 import { memo, type ReactElement } from "react";
 import { useLocationName } from "../../state/locations-store";
 import type { OutletAddress } from "../../state/outlet-editor-store";
 import { useStrip } from "../../state/strips-store";
-import { isolateName } from "../../text/bidi";
 import { joinDetails } from "../../text/format";
 import { OutletRow, type OutletRowProps } from "../strip/OutletRow";
 import { useStripStatus } from "../strip/strip-text";

@@ -1,3 +1,4 @@
+import { isolateName } from "@qabas/contract";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import PowerOff from "lucide-react-native/icons/power-off";
@@ -6,7 +7,6 @@ import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useIsLive } from "../../state/connection-store";
 import { toggleSection } from "../../state/home-store";
-import { isolateName } from "../../text/bidi";
 import { Button } from "../../ui/Button";
 import { Text } from "../../ui/Text";
 import { colors, sizes, spacing } from "../../ui/theme";

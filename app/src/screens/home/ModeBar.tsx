@@ -1,3 +1,4 @@
+import { isolateName } from "@qabas/contract";
 import Play from "lucide-react-native/icons/play";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -5,7 +6,6 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useIsLive } from "../../state/connection-store";
 import { useModes } from "../../state/modes-store";
 import { runMode } from "../../state/run-actions";
-import { isolateName } from "../../text/bidi";
 import { Button } from "../../ui/Button";
 import { spacing } from "../../ui/theme";
 

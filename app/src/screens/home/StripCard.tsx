@@ -1,4 +1,4 @@
-import type { OutletState, Strip } from "@qabas/contract";
+import { isolateName, type OutletState, type Strip } from "@qabas/contract";
 import Clock from "lucide-react-native/icons/clock";
 import Wifi from "lucide-react-native/icons/wifi";
 import WifiOff from "lucide-react-native/icons/wifi-off";
@@ -6,7 +6,6 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAppNavigation } from "../../navigation/routes";
 import { useStrip } from "../../state/strips-store";
-import { isolateName } from "../../text/bidi";
 import { t } from "../../text/i18n";
 import { useFontScale } from "../../ui/metrics";
 import { RaisedKey } from "../../ui/RaisedKey";

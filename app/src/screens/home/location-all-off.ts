@@ -1,7 +1,6 @@
-import type { Location } from "@qabas/contract";
+import { isolateName, type Location } from "@qabas/contract";
 import { runLocationAllOff } from "../../state/run-actions";
 import { getStrip, type StripDetails } from "../../state/strips-store";
-import { isolateName } from "../../text/bidi";
 import { t } from "../../text/i18n";
 import { requestConfirmation } from "../../ui/confirm";
 import { checkConnection } from "../strip/outlet-switching";

@@ -1,8 +1,8 @@
+import { isolateName } from "@qabas/contract";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
-import { isolateName } from "../../text/bidi";
 import { Text } from "../../ui/Text";
 import { colors, spacing } from "../../ui/theme";
 

@@ -1,4 +1,4 @@
-import type { Location } from "@qabas/contract";
+import { isolateName, type Location } from "@qabas/contract";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement } from "react";
@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 import { LocationEditSheet } from "../../editors/LocationEditSheet";
 import { reorderLocations, useLocations } from "../../state/locations-store";
 import { useStripList } from "../../state/strips-store";
-import { isolateName } from "../../text/bidi";
 import { describeError } from "../../text/error-text";
 import { announceMessage } from "../../ui/announce";
 import { EmptyState } from "../../ui/EmptyState";

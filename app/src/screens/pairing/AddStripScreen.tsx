@@ -1,4 +1,4 @@
-import type { Strip } from "@qabas/contract";
+import { isolateName, type Strip } from "@qabas/contract";
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { usePairingFlow, type PairingStep } from "../../state/pairing-flow";
@@ -6,7 +6,6 @@ import { useAppNavigation, useRouteParams } from "../../navigation/routes";
 import type { PairingTarget } from "../../services/pairing-service";
 import type { WifiDetails } from "../../services/pairing/wifi-details";
 import { useStripDetails } from "../../state/strips-store";
-import { isolateName } from "../../text/bidi";
 import { Screen } from "../../ui/Screen";
 import { showToast } from "../../ui/toast";
 import { FailureStep } from "./FailureStep";

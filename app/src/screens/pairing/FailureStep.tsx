@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from "@qabas/contract";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Wifi from "lucide-react-native/icons/wifi";
 import type { ReactElement } from "react";
@@ -6,7 +7,6 @@ import { Linking, StyleSheet, View } from "react-native";
 import type { PairingFailureReason } from "../../services/pairing/pairing-error";
 import type { WifiDetails } from "../../services/pairing/wifi-details";
 import { toPairingError, type PairingFlow, type PairingStep, type StepNamed } from "../../state/pairing-flow";
-import { isolateLeftToRight } from "../../text/bidi";
 import { describeError } from "../../text/error-text";
 import { Button } from "../../ui/Button";
 import { ListRow } from "../../ui/ListRow";

@@ -1,4 +1,4 @@
-import { normalizeTypedInput } from "@qabas/contract";
+import { isolateLeftToRight, normalizeTypedInput } from "@qabas/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,7 +8,6 @@ import type { PairingTarget } from "../../services/pairing-service";
 import { getHotspotQuery } from "../../services/pairing/hotspot-connector";
 import { ssidSchema } from "../../services/pairing/wifi-details";
 import type { PairingFlow } from "../../state/pairing-flow";
-import { isolateLeftToRight } from "../../text/bidi";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { Notice } from "../../ui/Notice";

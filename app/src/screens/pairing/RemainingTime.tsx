@@ -1,7 +1,7 @@
+import { isolateLeftToRight } from "@qabas/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useServerTimeMs } from "../../state/server-time";
-import { isolateLeftToRight } from "../../text/bidi";
 import { Text } from "../../ui/Text";
 import { colors } from "../../ui/theme";
 

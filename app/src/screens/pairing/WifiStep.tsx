@@ -1,3 +1,4 @@
+import { isolateLeftToRight } from "@qabas/contract";
 import Lock from "lucide-react-native/icons/lock";
 import { useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,7 +7,6 @@ import { useEditorForm } from "../../editors/components/use-editor-form";
 import type { PairingTarget } from "../../services/pairing-service";
 import { wifiDetailsSchema, type WifiDetails } from "../../services/pairing/wifi-details";
 import type { PairingFlow } from "../../state/pairing-flow";
-import { isolateLeftToRight } from "../../text/bidi";
 import { Notice } from "../../ui/Notice";
 import { SectionHeading } from "../../ui/SectionHeading";
 import { TextButton } from "../../ui/TextButton";

@@ -1,4 +1,4 @@
-import type { RunEntry } from "@qabas/contract";
+import { isolateName, type RunEntry } from "@qabas/contract";
 import Check from "lucide-react-native/icons/check";
 import CircleX from "lucide-react-native/icons/circle-x";
 import ClockAlert from "lucide-react-native/icons/clock-alert";
@@ -12,7 +12,6 @@ import { useIsLive } from "../../state/connection-store";
 import { isFailedEntry } from "../../state/live/run-results";
 import { useLocationName } from "../../state/locations-store";
 import { useStrip, useStripDetails } from "../../state/strips-store";
-import { isolateName } from "../../text/bidi";
 import { joinDetails } from "../../text/format";
 import { Badge } from "../../ui/Badge";
 import { ListRow } from "../../ui/ListRow";

@@ -1,4 +1,4 @@
-import type { Run } from "@qabas/contract";
+import { isolateName, type Run } from "@qabas/contract";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -8,7 +8,6 @@ import { isFailedEntry } from "../../state/live/run-results";
 import { isStoredRun, isUndecided, openRunResult, type RunRequest } from "../../state/runs-store";
 import { useServerTimeMs } from "../../state/server-time";
 import { useStripList, type StripDetails } from "../../state/strips-store";
-import { isolateName } from "../../text/bidi";
 import { formatTime, joinDetails } from "../../text/format";
 import { t } from "../../text/i18n";
 import type { IconComponent } from "../../ui/icons";

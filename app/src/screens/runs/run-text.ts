@@ -1,6 +1,5 @@
-import type { Run } from "@qabas/contract";
+import { isolateName, type Run } from "@qabas/contract";
 import { isStoredRun, type RunRequest } from "../../state/runs-store";
-import { isolateName } from "../../text/bidi";
 import { t } from "../../text/i18n";
 
 export function describeRunTitle({ kind, name }: Run | RunRequest): string {

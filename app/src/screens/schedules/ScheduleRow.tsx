@@ -1,4 +1,4 @@
-import type { Schedule } from "@qabas/contract";
+import { isolateLeftToRight, type Schedule } from "@qabas/contract";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Switch } from "../../editors/components/SwitchRow";
@@ -8,7 +8,6 @@ import { useIsLive } from "../../state/connection-store";
 import { editSchedule } from "../../state/schedules-store";
 import { useServerTimeMs } from "../../state/server-time";
 import type { StripDetails } from "../../state/strips-store";
-import { isolateLeftToRight } from "../../text/bidi";
 import { joinDetails } from "../../text/format";
 import { describeDays, describeSchedule, describeSwitching, formatRunTime } from "../../text/schedule-text";
 import { ListRow } from "../../ui/ListRow";

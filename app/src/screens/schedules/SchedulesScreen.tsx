@@ -1,3 +1,4 @@
+import { isolateName } from "@qabas/contract";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import Plus from "lucide-react-native/icons/plus";
 import TimerIcon from "lucide-react-native/icons/timer";
@@ -8,7 +9,6 @@ import { useAppNavigation, useRouteParams } from "../../navigation/routes";
 import { useSchedules } from "../../state/schedules-store";
 import { useStripDetails, type StripDetails } from "../../state/strips-store";
 import { useTimers } from "../../state/timers-store";
-import { isolateName } from "../../text/bidi";
 import { describeError } from "../../text/error-text";
 import { ErrorState } from "../../ui/ErrorState";
 import { IconKey } from "../../ui/IconKey";

@@ -1,4 +1,4 @@
-import { ACCOUNT_LIMITS, passwordResetSchema } from "@qabas/contract";
+import { ACCOUNT_LIMITS, isolateLeftToRight, passwordResetSchema } from "@qabas/contract";
 import MailCheck from "lucide-react-native/icons/mail-check";
 import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,7 +6,6 @@ import type { TextInput } from "react-native";
 import { hasErrorCode } from "../../api/api-error";
 import { useEditorForm } from "../../editors/components/use-editor-form";
 import { requestResetCode, resetPassword } from "../../state/sign-in-actions";
-import { isolateLeftToRight } from "../../text/bidi";
 import { describeError } from "../../text/error-text";
 import { Notice } from "../../ui/Notice";
 import { TextButton } from "../../ui/TextButton";

@@ -1,4 +1,4 @@
-import type { ActivityItem } from "@qabas/contract";
+import { isolateName, type ActivityItem } from "@qabas/contract";
 import RotateCcwClock from "lucide-react-native/icons/rotate-ccw-clock";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,7 +7,6 @@ import { useRouteParams } from "../../navigation/routes";
 import { useActivity } from "../../state/activity-store";
 import { differsFromPhoneZone, useServerTimeMs } from "../../state/server-time";
 import { useStripDetails } from "../../state/strips-store";
-import { isolateName } from "../../text/bidi";
 import { describeError } from "../../text/error-text";
 import { formatDate, formatTime, joinDetails } from "../../text/format";
 import { EmptyState } from "../../ui/EmptyState";

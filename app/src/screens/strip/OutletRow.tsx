@@ -1,4 +1,4 @@
-import type { Outlet, Strip } from "@qabas/contract";
+import { isolateName, type Outlet, type Strip } from "@qabas/contract";
 import Clock from "lucide-react-native/icons/clock";
 import Shield from "lucide-react-native/icons/shield";
 import type { ReactElement } from "react";
@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useIsLive } from "../../state/connection-store";
 import { openOutletEditor } from "../../state/outlet-editor-store";
-import { isolateName } from "../../text/bidi";
 import { Badge } from "../../ui/Badge";
 import { outletIcons } from "../../ui/icons";
 import { ListRow } from "../../ui/ListRow";

@@ -1,4 +1,4 @@
-import type { Strip } from "@qabas/contract";
+import { isolateName, type Strip } from "@qabas/contract";
 import Pencil from "lucide-react-native/icons/pencil";
 import PowerOff from "lucide-react-native/icons/power-off";
 import WifiOff from "lucide-react-native/icons/wifi-off";
@@ -9,7 +9,6 @@ import { useLocationName } from "../../state/locations-store";
 import { runStripAllOff } from "../../state/run-actions";
 import { useScheduledOutletIndexes } from "../../state/schedules-store";
 import { useStrip } from "../../state/strips-store";
-import { isolateName } from "../../text/bidi";
 import { joinDetails } from "../../text/format";
 import { Button } from "../../ui/Button";
 import { IconKey } from "../../ui/IconKey";

@@ -1,6 +1,5 @@
-import type { ActivityItem, CommandActivity } from "@qabas/contract";
+import { isolateName, type ActivityItem, type CommandActivity } from "@qabas/contract";
 import type { StripDetails } from "../../state/strips-store";
-import { isolateName } from "../../text/bidi";
 import { t } from "../../text/i18n";
 import { describeCommand } from "./strip-text";
 

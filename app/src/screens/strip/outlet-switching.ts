@@ -1,10 +1,9 @@
-import { toAction, type Outlet } from "@qabas/contract";
+import { isolateName, toAction, type Outlet } from "@qabas/contract";
 import { impactAsync, notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import ClockAlert from "lucide-react-native/icons/clock-alert";
 import { sendCommand, type SwitchResult } from "../../state/commands";
 import { isLive } from "../../state/connection-store";
 import { getStrip } from "../../state/strips-store";
-import { isolateName } from "../../text/bidi";
 import { t } from "../../text/i18n";
 import { announceMessage } from "../../ui/announce";
 import { requestConfirmation } from "../../ui/confirm";

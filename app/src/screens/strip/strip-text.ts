@@ -1,8 +1,7 @@
-import { toAction, type Action, type Outlet, type Strip } from "@qabas/contract";
+import { formatWatts, isolateName, toAction, type Action, type Outlet, type Strip } from "@qabas/contract";
 import { useIsLive } from "../../state/connection-store";
 import { useServerTimeMs } from "../../state/server-time";
-import { isolateName } from "../../text/bidi";
-import { formatAge, formatTime, formatWatts } from "../../text/format";
+import { formatAge, formatTime } from "../../text/format";
 import { t } from "../../text/i18n";
 
 /** `stale`: the phone has no connection, and shows the last known state with its age. */

@@ -1,8 +1,7 @@
-import type { Run } from "@qabas/contract";
+import { HOUR_MS, type Run } from "@qabas/contract";
 import { isStoredRun, type RunRequest } from "../runs-store";
 import { isFailedEntry } from "./run-results";
 
-const HOUR_MS = 3_600_000;
 /** Long enough to outlast a weekend. */
 const FAILURE_NOTICE_LIFETIME_MS = 72 * HOUR_MS;
 const SUCCESS_NOTICE_LIFETIME_MS = 12 * HOUR_MS;

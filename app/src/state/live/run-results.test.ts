@@ -1,9 +1,7 @@
-import { summarizeRun, type Run, type RunEntry, type RunEntryResult } from "@qabas/contract";
+import { HOUR_MS, summarizeRun, type Run, type RunEntry, type RunEntryResult } from "@qabas/contract";
 import { describe, expect, test } from "vitest";
 import { selectRunNotices } from "./run-notices";
 import { applyOutcomes, mergeRun } from "./run-results";
-
-const HOUR_MS = 3_600_000;
 
 function createRun(id: string, results: RunEntryResult[], { subjectId = id, createdAtMs = 0 } = {}): Run {
   const entries = results.map((result, outletIndex): RunEntry => ({
@@ -14,7 +12,8 @@ function createRun(id: string, results: RunEntryResult[], { subjectId = id, crea
     cmdId: `c${outletIndex}`,
   }));
   const createdAt = new Date(createdAtMs).toISOString();
-  return { id, kind: "mode", subjectId, name: id, createdAt, deadline: createdAt, entries, ...summarizeRun(entries) };
+  const times = { createdAt, deadline: createdAt, retryableUntil: createdAt };
+  return { id, kind: "mode", subjectId, name: id, ...times, entries, ...summarizeRun(entries) };
 }
 
 describe("applyOutcomes", () => {

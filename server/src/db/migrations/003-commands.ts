@@ -36,6 +36,7 @@ export const commandsSql = `
     name text NOT NULL,
     created_at timestamptz NOT NULL,
     deadline timestamptz NOT NULL,
+    retryable_until timestamptz NOT NULL,
     entries json NOT NULL,
     PRIMARY KEY (user_id, id)
   );

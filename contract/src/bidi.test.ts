@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
-import { isolateLeftToRight, isolateName } from "./bidi";
+import { isolateLeftToRight, isolateName } from "./bidi.ts";
 
 test("a name keeps its letters, joiners and emoji", () => {
   expect(isolateName("TV 2 می\u200cز 👩\u200d💻")).toBe("\u2068TV 2 می\u200cز 👩\u200d💻\u2069");

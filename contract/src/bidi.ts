@@ -19,3 +19,7 @@ export function isolateName(name: string): string {
 export function isolateLeftToRight(text: string): string {
   return LEFT_TO_RIGHT_ISOLATE + removeControls(text) + POP_ISOLATE;
 }
+
+export function formatWatts(watts: number): string {
+  return isolateLeftToRight(`${watts.toFixed(1)}\u00a0W`);
+}
