@@ -1,8 +1,15 @@
 import { afterAll, afterEach, describe, expect, test } from "vitest";
 import { postCommand, readOutletStates, sendCommand, switchOutlet, waitForOutcome } from "../support/commands.ts";
 import { startDatabaseProxy } from "../support/database-proxy.ts";
-import { connectPhone, createApiClient, createTestDatabase, pairStrip, registerAccount } from "../support/index.ts";
-import { startTestServer, waitUntil } from "../support/index.ts";
+import {
+  connectPhone,
+  createApiClient,
+  createTestDatabase,
+  pairStrip,
+  registerAccount,
+  startTestServer,
+  waitUntil,
+} from "../support/index.ts";
 import { pairManualStrip } from "../support/manual-strip.ts";
 import { TestPhone } from "../support/phone.ts";
 

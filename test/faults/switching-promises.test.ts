@@ -1,7 +1,13 @@
 import { describe, expect, test } from "vitest";
 import { postCommand, readOutletStates, sendCommand, switchOutlet, waitForOutcome } from "../support/commands.ts";
-import { connectPhone, pairStrip, registerAccount, waitUntil, type PairedStrip } from "../support/index.ts";
-import { startSuiteServer } from "../support/suite.ts";
+import {
+  connectPhone,
+  pairStrip,
+  registerAccount,
+  startSuiteServer,
+  waitUntil,
+  type PairedStrip,
+} from "../support/index.ts";
 
 const server = await startSuiteServer();
 

@@ -1,17 +1,15 @@
 import { randomUUID } from "node:crypto";
 import type { Command, Pairing, Strip } from "@qabas/contract";
-import { afterAll, afterEach, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import {
   pairStrip,
   registerAccount,
   requireSuccess,
-  startTestServer,
+  startSuiteServer,
   type PairStripOptions,
 } from "../support/index.ts";
 
-const server = await startTestServer();
-afterAll(() => server.close());
-afterEach(() => server.closeClients());
+const server = await startSuiteServer();
 
 async function setUpStrip(options: PairStripOptions) {
   const account = await registerAccount(server);

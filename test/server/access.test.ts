@@ -2,8 +2,15 @@ import { Router } from "express";
 import { Socket } from "socket.io";
 import { afterAll, describe, expect, test, vi } from "vitest";
 import { sendCommand, startRun, switchOutlet, waitForRun } from "../support/commands.ts";
-import { connectPhone, createApiClient, pairStrip, registerAccount, requireSuccess } from "../support/index.ts";
-import { startTestServer, waitUntil } from "../support/index.ts";
+import {
+  connectPhone,
+  createApiClient,
+  pairStrip,
+  registerAccount,
+  requireSuccess,
+  startTestServer,
+  waitUntil,
+} from "../support/index.ts";
 import { createPairing, createSerial } from "../support/manual-strip.ts";
 import { getRefusal } from "../support/refusal.ts";
 

@@ -1,19 +1,17 @@
 import { MINUTE_MS, type EnergyReport } from "@qabas/contract";
 import { insertEnergySamples, seedEnergyHistory } from "@qabas/dev/seed/energy-history.ts";
-import { afterAll, afterEach, describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import {
   pairStrip,
   registerAccount,
   requireSuccess,
-  startTestServer,
+  startSuiteServer,
   waitUntil,
   type PairedStrip,
   type PairStripOptions,
 } from "../support/index.ts";
 
-const server = await startTestServer({ environment: { CLUSTER: "true", LOG_LEVEL: "silent" } });
-afterAll(() => server.close());
-afterEach(() => server.closeClients());
+const server = await startSuiteServer({ environment: { CLUSTER: "true", LOG_LEVEL: "silent" } });
 
 /** Outlets 0 and 1 draw 750 W and 250 W. The clock reads Wednesday 12:00 in the strip's zone. */
 async function setUpStrip(options?: PairStripOptions) {
@@ -62,7 +60,7 @@ async function waitForReading(strip: PairedStrip) {
 }
 
 describe("recording", () => {
-  it("keeps the strip's samples apart from each outlet's", async () => {
+  test("keeps the strip's samples apart from each outlet's", async () => {
     const { strip, readEnergy } = await setUpStrip();
     await server.advanceWithReports(6 * MINUTE_MS, [strip], 90_000);
     const report = await readEnergy();
@@ -77,7 +75,7 @@ describe("recording", () => {
     expect(await readEnergy("range=day&outlet=2")).toMatchObject({ points: [{ energyWh: 0, periodMinutes: 7 }] });
   });
 
-  it("draws three hours away as a gap", async () => {
+  test("draws three hours away as a gap", async () => {
     const { strip, readEnergy } = await setUpStrip();
     await server.advanceWithReports(15 * MINUTE_MS, [strip], 100_000);
     await server.advanceWithReports(180 * MINUTE_MS, [strip], 180 * MINUTE_MS);
@@ -90,7 +88,7 @@ describe("recording", () => {
     ]);
   });
 
-  it("adds 50 Wh after a strip and server restart to the 50 Wh before it", async () => {
+  test("adds 50 Wh after a strip and server restart to the 50 Wh before it", async () => {
     const { strip, readEnergy } = await setUpStrip();
     await server.advanceWithReports(3 * MINUTE_MS, [strip], 90_000);
     strip.device.cutPower();
@@ -102,7 +100,7 @@ describe("recording", () => {
     expectEnergyAt1000Watts(await readEnergy(), 100, 10 * MINUTE_MS);
   });
 
-  it("holds the last reading across a short server restart", async () => {
+  test("holds the last reading across a short server restart", async () => {
     const { strip, readEnergy } = await setUpStrip();
     await server.stop();
     await server.clock.advance(90_000);
@@ -111,7 +109,7 @@ describe("recording", () => {
     expectEnergyAt1000Watts(await readEnergy(), 25);
   });
 
-  it("counts no time twice when a strip moves to another process and back", async () => {
+  test("counts no time twice when a strip moves to another process and back", async () => {
     const secondServer = await server.startSecondServer();
     const { strip, readEnergy } = await setUpStrip();
     for (const { gatewayUrl } of [secondServer, server]) {
@@ -122,7 +120,7 @@ describe("recording", () => {
     expectEnergyAt1000Watts(await readEnergy(), 40);
   });
 
-  it("loses nothing when flushes fail", async () => {
+  test("loses nothing when flushes fail", async () => {
     const { strip, readEnergy } = await setUpStrip();
     await server.query("ALTER TABLE energy_samples ADD CONSTRAINT refuse_writes CHECK (false) NOT VALID");
     await server.advanceWithReports(6 * MINUTE_MS, [strip], 90_000);
@@ -133,14 +131,14 @@ describe("recording", () => {
     expectEnergyAt1000Watts(await readEnergy(), 100);
   });
 
-  it("stores the other strips' readings when one strip was deleted before the flush", async () => {
+  test("stores the other strips' readings when one strip was deleted before the flush", async () => {
     const { account, strip, readEnergy } = await setUpStrip();
     await account.delete(`/api/strips/${(await pairStrip(account)).id}`);
     await server.advanceWithReports(90_000, [strip], 90_000);
     expectEnergyAt1000Watts(await readEnergy(), 25);
   });
 
-  it("keeps samples for 13 months", async () => {
+  test("keeps samples for 13 months", async () => {
     const { strip, insertSamples } = await setUpStrip();
     await insertSamples({ "2025-12-13T07:00Z": 1, "2025-12-13T11:00Z": 2 });
     await server.clock.advance(0);
@@ -150,7 +148,7 @@ describe("recording", () => {
 });
 
 describe("the energy route", () => {
-  it("sums whole calendar ranges in the strip's time zone", async () => {
+  test("sums whole calendar ranges in the strip's time zone", async () => {
     const { insertSamples, readEnergy } = await setUpStrip({ relays: [] });
     await insertSamples({
       "2026-12-31T20:00Z": 1,
@@ -165,7 +163,7 @@ describe("the energy route", () => {
     expect(reports.map((report) => report.periods.length)).toEqual([24, 7, 31]);
   });
 
-  it("answers not_supported for a strip without metering", async () => {
+  test("answers not_supported for a strip without metering", async () => {
     const { account, energyPath } = await setUpStrip({ supportsMetering: false });
     expect(await account.get(`${energyPath}?range=day`)).toMatchObject({
       status: 409,
@@ -173,26 +171,26 @@ describe("the energy route", () => {
     });
   });
 
-  it("answers not_supported for an outlet when only the whole strip is metered", async () => {
+  test("answers not_supported for an outlet when only the whole strip is metered", async () => {
     const { readEnergy } = await setUpStrip({ protocol: "tasmota" });
     expect((await readEnergy()).periods).toHaveLength(24);
     await expect(readEnergy("range=day&outlet=0")).rejects.toThrow("not_supported");
   });
 
-  it("refuses a bad range or outlet", async () => {
+  test("refuses a bad range or outlet", async () => {
     const { readEnergy } = await setUpStrip();
     for (const query of ["range=year", "range=day&outlet=4", "range=day&outlet=-1", "range=day&outlet=0&outlet=1"]) {
       await expect(readEnergy(query)).rejects.toThrow("400");
     }
   });
 
-  it("hides a strip from another account", async () => {
+  test("hides a strip from another account", async () => {
     const { energyPath } = await setUpStrip();
     expect((await (await registerAccount(server)).get(`${energyPath}?range=day`)).status).toBe(404);
   });
 });
 
-it("seeding the demo history again changes nothing", async () => {
+test("seeding the demo history again changes nothing", async () => {
   const { strip } = await setUpStrip({ relays: [] });
   const sql = "SELECT round(sum(energy_wh)) AS total FROM energy_samples WHERE strip_id = $1";
   await seedEnergyHistory(server.databaseUrl, strip, [10, 20, 30, 40]);

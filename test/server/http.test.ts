@@ -1,7 +1,6 @@
 import { expect, test } from "vitest";
-import { createApiClient, registerAccount } from "../support/index.ts";
+import { createApiClient, registerAccount, startSuiteServer } from "../support/index.ts";
 import { getRefusal } from "../support/refusal.ts";
-import { startSuiteServer } from "../support/suite.ts";
 
 const server = await startSuiteServer();
 

@@ -1,5 +1,5 @@
 import { TIMINGS } from "@qabas/contract";
-import { afterAll, describe, expect, it } from "vitest";
+import { afterAll, describe, expect, test } from "vitest";
 import { JOB_BATCH_SIZE } from "../../server/src/split-into-batches.ts";
 import { setUpAlertAccount } from "../support/alerts.ts";
 import { startTestServer } from "../support/index.ts";
@@ -36,7 +36,7 @@ async function setUpLargeOutage() {
 }
 
 describe("work that spans several batches", () => {
-  it("raises one offline alert for each strip", async () => {
+  test("raises one offline alert for each strip", async () => {
     const { listAlerts } = await setUpLargeOutage();
 
     const stripIds = (await listAlerts()).map((alert) => alert.stripId);
@@ -44,14 +44,14 @@ describe("work that spans several batches", () => {
     expect(new Set(stripIds).size).toBe(STRIP_COUNT);
   });
 
-  it("sends an account one push for all of its offline strips", async () => {
+  test("sends an account one push for all of its offline strips", async () => {
     const { listPushes } = await setUpLargeOutage();
     await server.clock.advance(TIMINGS.offlineAfterMs);
 
     expect(listPushes()).toMatchObject([{ title: expect.stringContaining(String(STRIP_COUNT)) }]);
   });
 
-  it("reports every due schedule once", async () => {
+  test("reports every due schedule once", async () => {
     const { userId, waitForAlerts } = await setUpLargeOutage();
     await server.query(INSERT_DUE_SCHEDULES_SQL, [userId, new Date(server.clock.now())]);
 

@@ -1,7 +1,6 @@
 import { expect, test } from "vitest";
-import { pairStrip, registerAccount, requireSuccess } from "../support/index.ts";
+import { pairStrip, registerAccount, requireSuccess, startSuiteServer } from "../support/index.ts";
 import { getRefusal } from "../support/refusal.ts";
-import { startSuiteServer } from "../support/suite.ts";
 
 const server = await startSuiteServer();
 

@@ -1,11 +1,17 @@
 import { stripSchema } from "@qabas/contract";
 import { describe, expect, test } from "vitest";
 import { readStrip, sendCommand, switchOutlet } from "../support/commands.ts";
-import { pairStrip, registerAccount, requireSuccess } from "../support/index.ts";
-import { connectManualStrip, createPairing, createSerial, findManualStrip } from "../support/manual-strip.ts";
-import { pairManualStrip, postClaim, readPairingStatus } from "../support/manual-strip.ts";
+import { pairStrip, registerAccount, requireSuccess, startSuiteServer } from "../support/index.ts";
+import {
+  connectManualStrip,
+  createPairing,
+  createSerial,
+  findManualStrip,
+  pairManualStrip,
+  postClaim,
+  readPairingStatus,
+} from "../support/manual-strip.ts";
 import { getRefusal } from "../support/refusal.ts";
-import { startSuiteServer } from "../support/suite.ts";
 
 const server = await startSuiteServer();
 

@@ -1,9 +1,8 @@
 import { runSchema, type Run } from "@qabas/contract";
 import { describe, expect, test } from "vitest";
 import { createDeadlineHeader, protectOutlet, startRun, switchOutlet, waitForRun } from "../support/commands.ts";
-import { pairStrip, registerAccount, requireSuccess, type PairedStrip } from "../support/index.ts";
+import { pairStrip, registerAccount, requireSuccess, startSuiteServer, type PairedStrip } from "../support/index.ts";
 import { getRefusal } from "../support/refusal.ts";
-import { startSuiteServer } from "../support/suite.ts";
 
 const server = await startSuiteServer();
 const ALL_ON = [true, true, true, true];
@@ -82,6 +81,16 @@ test("a retry sends only what was not applied, and reports the whole", async () 
   first.device.pressButton(0);
   expect(await completeRun(`/api/runs/${run.id}/retry`)).toMatchObject({ applied: 3, total: 3 });
   expect([first.device.relays[0], second.device.relays[0]]).toEqual([true, false]);
+});
+
+test("retries end 10 minutes after the first run, whose acks may no longer be true", async () => {
+  const { account, first, second, modePath, completeRun } = await setUp();
+  second.device.setFaults({ refuseCommands: true });
+  const run = await completeRun(modePath);
+  await server.advanceWithReports(360_000, [first, second], 90_000);
+  const retry = await completeRun(`/api/runs/${run.id}/retry`);
+  await server.clock.advance(300_000);
+  expect(getRefusal(await account.post(`/api/runs/${retry.id}/retry`, { runId: "late" }))).toBe("409 expired");
 });
 
 test("results are listed newest first, after a restart too", async () => {

@@ -1,4 +1,4 @@
-import { afterAll, afterEach, describe, expect, it } from "vitest";
+import { afterAll, afterEach, describe, expect, test } from "vitest";
 import { startTestServer, type PairStripOptions } from "../support/index.ts";
 import { setUpScheduledStrip } from "../support/schedules.ts";
 import { countBlockedStatements, lockTable } from "../support/table-lock.ts";
@@ -20,7 +20,7 @@ async function restartServerAt(time: string) {
 }
 
 describe("a schedule", () => {
-  it("switches its outlets, records the result and plans the next run", async () => {
+  test("switches its outlets, records the result and plans the next run", async () => {
     const { strip, addSchedule, listSchedules } = await setUpStrip();
     await addSchedule({ outletIndexes: [0, 2] });
     await server.clock.setTime(DUE_AT);
@@ -30,7 +30,7 @@ describe("a schedule", () => {
     expect(strip.device.relays).toEqual([true, false, true, false]);
   });
 
-  it("does not fire again that day when its strip moves to a zone further west", async () => {
+  test("does not fire again that day when its strip moves to a zone further west", async () => {
     const { account, strip, addSchedule, listSchedules } = await setUpStrip();
     await addSchedule();
     await server.clock.setTime(DUE_AT);
@@ -39,7 +39,7 @@ describe("a schedule", () => {
     expect(await listSchedules()).toMatchObject([{ nextRunAt: "2027-01-11T08:00:00.000Z" }]);
   });
 
-  it("does not fire once disabled or deleted", async () => {
+  test("does not fire once disabled or deleted", async () => {
     const { account, addSchedule, listSchedules, listCommands } = await setUpStrip();
     await account.patch(`/api/schedules/${(await addSchedule({ outletIndexes: [0] })).id}`, { enabled: false });
     await account.delete(`/api/schedules/${(await addSchedule({ outletIndexes: [1] })).id}`);
@@ -49,7 +49,7 @@ describe("a schedule", () => {
     expect(listCommands()).toEqual(["2 on"]);
   });
 
-  it.each([
+  test.each([
     ["refused", { refuseCommands: true }],
     ["unconfirmed", { dropAcks: true }],
   ])("fails as %s with the fault %j", async (lastFiringResult, faults) => {
@@ -62,7 +62,7 @@ describe("a schedule", () => {
     await expect.poll(listSchedules).toMatchObject([{ lastResult: "failed", lastFiringResult }]);
   });
 
-  it("leaves a protected outlet on, which is not a failure", async () => {
+  test("leaves a protected outlet on, which is not a failure", async () => {
     const { account, strip, stripPath, addSchedule, listSchedules } = await setUpStrip({ relays: [true, true] });
     await addSchedule({ action: "off", outletIndexes: [0, 1] });
     await account.patch(`${stripPath}/outlets/0`, { protected: true });
@@ -73,14 +73,14 @@ describe("a schedule", () => {
 });
 
 describe("a timer", () => {
-  it("switches its outlet and ends", async () => {
+  test("switches its outlet and ends", async () => {
     const { setTimer, listTimers, listCommands, advanceOnlineTo } = await setUpStrip();
     await advanceOnlineTo((await setTimer(1, { action: "on", minutes: 1440 })).runAt);
     await expect.poll(listTimers).toMatchObject([{ status: "done", result: "ok" }]);
     expect(listCommands()).toEqual(["1 on"]);
   });
 
-  it("does not fire once cancelled or replaced", async () => {
+  test("does not fire once cancelled or replaced", async () => {
     const { account, setTimer, listTimers, listCommands, advanceOnlineTo } = await setUpStrip();
     await account.delete(`/api/timers/${(await setTimer(0, { action: "on", minutes: 1 })).id}`);
     await setTimer(1, { action: "on", minutes: 1 });
@@ -89,7 +89,7 @@ describe("a timer", () => {
     expect(listCommands()).toEqual(["1 off"]);
   });
 
-  it("cannot be cancelled after it has fired", async () => {
+  test("cannot be cancelled after it has fired", async () => {
     const { account, setTimer } = await setUpStrip();
     const timer = await setTimer(0, { action: "on", minutes: 1 });
     await server.clock.setTime(timer.runAt);
@@ -99,7 +99,7 @@ describe("a timer", () => {
     });
   });
 
-  it("skips a protected outlet", async () => {
+  test("skips a protected outlet", async () => {
     const { account, stripPath, setTimer, listTimers, listCommands } = await setUpStrip({ relays: [true] });
     await account.patch(`${stripPath}/outlets/0`, { protected: true });
     await server.clock.setTime((await setTimer(0, { action: "off", minutes: 1 })).runAt);
@@ -107,7 +107,7 @@ describe("a timer", () => {
     expect(listCommands()).toEqual([]);
   });
 
-  it("alerts once when its strip is away, and sends nothing on the strip's return", async () => {
+  test("alerts once when its strip is away, and sends nothing on the strip's return", async () => {
     const { account, strip, setTimer, listTimers, listCommands } = await setUpScheduledStrip(
       server,
       "2027-01-10T21:50Z",
@@ -129,7 +129,7 @@ describe("a timer", () => {
 describe("a clock change in Cairo", () => {
   const inCairo = { timeZone: "Africa/Cairo" };
 
-  it("runs the skipped times at the jump, in order of time", async () => {
+  test("runs the skipped times at the jump, in order of time", async () => {
     const { addSchedule, listSchedules, listCommands, advanceOnlineTo } = await setUpScheduledStrip(
       server,
       "2027-04-29T12:00Z",
@@ -144,7 +144,7 @@ describe("a clock change in Cairo", () => {
     expect(listCommands()).toEqual(["0 on", "0 off", "1 on", "3 on"]);
   });
 
-  it("runs a repeated time once, even across a restart", async () => {
+  test("runs a repeated time once, even across a restart", async () => {
     const { addSchedule, listSchedules, listCommands, advanceOnlineTo } = await setUpScheduledStrip(
       server,
       "2027-10-28T12:00Z",
@@ -164,7 +164,7 @@ describe("a clock change in Cairo", () => {
 });
 
 describe("after a server outage", () => {
-  it("a firing inside its 5 minutes waits for the strip to reconnect", async () => {
+  test("a firing inside its 5 minutes waits for the strip to reconnect", async () => {
     const { strip, addSchedule, setTimer, listSchedules, listTimers } = await setUpStrip();
     await addSchedule();
     await setTimer(1, { action: "on", minutes: 1 });
@@ -176,7 +176,7 @@ describe("after a server outage", () => {
     await expect.poll(listTimers).toMatchObject([{ result: "ok" }]);
   });
 
-  it("a firing fails as offline when the strip has not reconnected in 2 minutes", async () => {
+  test("a firing fails as offline when the strip has not reconnected in 2 minutes", async () => {
     const { strip, addSchedule, listSchedules } = await setUpStrip();
     await addSchedule();
     strip.device.cutPower();
@@ -185,7 +185,7 @@ describe("after a server outage", () => {
     await expect.poll(listSchedules).toMatchObject([{ lastResult: "failed", lastFiringResult: "offline" }]);
   });
 
-  it("a firing more than 5 minutes late fails and is never sent", async () => {
+  test("a firing more than 5 minutes late fails and is never sent", async () => {
     const { strip, addSchedule, listSchedules, listCommands } = await setUpStrip();
     await addSchedule();
     await restartServerAt("2027-01-10T07:05:01Z");
@@ -196,7 +196,7 @@ describe("after a server outage", () => {
     expect(listCommands()).toEqual([]);
   });
 
-  it("missed days are not caught up, but today's run still happens", async () => {
+  test("missed days are not caught up, but today's run still happens", async () => {
     const { addSchedule, listSchedules, listCommands } = await setUpStrip();
     await addSchedule();
     await restartServerAt("2027-01-13T07:01Z");
@@ -204,7 +204,7 @@ describe("after a server outage", () => {
     expect(listCommands()).toEqual(["0 on"]);
   });
 
-  it("a firing that was claimed but not started is started", async () => {
+  test("a firing that was claimed but not started is started", async () => {
     const { account, strip, addSchedule, listSchedules, listCommands } = await setUpStrip();
     const schedule = await addSchedule({ time: "06:58" });
     await server.stop();
@@ -218,7 +218,7 @@ describe("after a server outage", () => {
     expect(listCommands()).toEqual(["0 on"]);
   });
 
-  it("a firing whose run was started is not started again", async () => {
+  test("a firing whose run was started is not started again", async () => {
     const { strip, addSchedule, listSchedules, listCommands } = await setUpStrip();
     await addSchedule();
     strip.device.setFaults({ loseAcks: true });
@@ -231,7 +231,7 @@ describe("after a server outage", () => {
   });
 });
 
-it("two processes fire each schedule and timer once, in order", async () => {
+test("two processes fire each schedule and timer once, in order", async () => {
   const { addSchedule, setTimer, listSchedules, listTimers, listCommands, strip } = await setUpStrip();
   const secondServer = await server.startSecondServer();
   await addSchedule({ time: "07:00" });

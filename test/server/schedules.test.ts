@@ -1,5 +1,5 @@
 import { SCHEDULES_PER_STRIP } from "@qabas/contract";
-import { afterAll, describe, expect, it } from "vitest";
+import { afterAll, describe, expect, test } from "vitest";
 import { connectPhone, registerAccount, startTestServer } from "../support/index.ts";
 import { DAILY_SCHEDULE, setUpScheduledStrip } from "../support/schedules.ts";
 
@@ -10,7 +10,7 @@ afterAll(() => server.close());
 const setUpStrip = () => setUpScheduledStrip(server, "2027-01-10T00:00Z", { timeZone: "Asia/Riyadh" });
 
 describe("saving a schedule", () => {
-  it("answers with the next run in the strip's time zone", async () => {
+  test("answers with the next run in the strip's time zone", async () => {
     const { account, strip, stripPath } = await setUpStrip();
     expect(await account.post(`${stripPath}/schedules`, DAILY_SCHEDULE)).toMatchObject({
       status: 201,
@@ -24,13 +24,13 @@ describe("saving a schedule", () => {
     });
   });
 
-  it("stores typed input as clean input", async () => {
+  test("stores typed input as clean input", async () => {
     const { addSchedule } = await setUpStrip();
     const schedule = await addSchedule({ time: " ٧:۰۵\u200f", days: [4, 0, 4], outletIndexes: [2, 1, 1] });
     expect(schedule).toMatchObject({ time: "07:05", days: [0, 4], outletIndexes: [1, 2] });
   });
 
-  it("names the field of bad input", async () => {
+  test("names the field of bad input", async () => {
     const { account, stripPath } = await setUpStrip();
     const badValues = {
       outletIndexes: [[], [4]],
@@ -46,7 +46,7 @@ describe("saving a schedule", () => {
     }
   });
 
-  it("refuses a clash and names the other schedule", async () => {
+  test("refuses a clash and names the other schedule", async () => {
     const { account, stripPath, addSchedule } = await setUpStrip();
     const existing = await addSchedule({ days: [0, 1, 2, 3, 4] });
     expect(await account.post(`${stripPath}/schedules`, { ...DAILY_SCHEDULE, action: "off", days: [0] })).toMatchObject(
@@ -59,7 +59,7 @@ describe("saving a schedule", () => {
     );
   });
 
-  it("checks for a clash when a schedule is enabled", async () => {
+  test("checks for a clash when a schedule is enabled", async () => {
     const { account, addSchedule } = await setUpStrip();
     const existing = await addSchedule();
     const disabled = await addSchedule({ action: "off", enabled: false });
@@ -67,14 +67,14 @@ describe("saving a schedule", () => {
     expect(body.error).toMatchObject({ code: "schedule_clash", conflictId: existing.id });
   });
 
-  it("lets a schedule change its own action", async () => {
+  test("lets a schedule change its own action", async () => {
     const { account, addSchedule, listSchedules } = await setUpStrip();
     const schedule = await addSchedule();
     await account.patch(`/api/schedules/${schedule.id}`, { action: "off" });
     expect(await listSchedules()).toEqual([{ ...schedule, action: "off" }]);
   });
 
-  it("stores only one action from concurrent clashing saves", async () => {
+  test("stores only one action from concurrent clashing saves", async () => {
     const { addSchedule, listSchedules } = await setUpStrip();
     await Promise.allSettled(
       Array.from({ length: 12 }, (_, index) => addSchedule({ action: index % 2 ? "on" : "off" })),
@@ -83,13 +83,13 @@ describe("saving a schedule", () => {
     expect(actions).toEqual(Array(6).fill(actions[0]));
   });
 
-  it("refuses a schedule past the limit of a strip", async () => {
+  test("refuses a schedule past the limit of a strip", async () => {
     const { addSchedule } = await setUpStrip();
     for (let count = 0; count < SCHEDULES_PER_STRIP; count++) await addSchedule();
     await expect(addSchedule()).rejects.toThrow("limit_reached");
   });
 
-  it("tells the account's phones", async () => {
+  test("tells the account's phones", async () => {
     const { account, strip, addSchedule } = await setUpStrip();
     const phone = await connectPhone(account);
     await addSchedule();
@@ -98,7 +98,7 @@ describe("saving a schedule", () => {
 });
 
 describe("the next run", () => {
-  it.each([
+  test.each([
     [{ time: "09:30" }, "2027-01-10T06:30:00.000Z"],
     [{ days: [2] }, "2027-01-12T04:00:00.000Z"],
     [{ enabled: false }, null],
@@ -108,7 +108,7 @@ describe("the next run", () => {
     expect(await listSchedules()).toMatchObject([{ nextRunAt }]);
   });
 
-  it("follows the strip to a new time zone", async () => {
+  test("follows the strip to a new time zone", async () => {
     const { account, stripPath, addSchedule, listSchedules } = await setUpStrip();
     await addSchedule();
     await account.patch(stripPath, { timeZone: "Africa/Cairo" });
@@ -119,7 +119,7 @@ describe("the next run", () => {
 });
 
 describe("setting a timer", () => {
-  it("accepts whole minutes from 1 to 1440 only", async () => {
+  test("accepts whole minutes from 1 to 1440 only", async () => {
     const { account, stripPath } = await setUpStrip();
     const responses = await Promise.all(
       [0, 1, 1.5, 1440, 1441].map((minutes) => account.put(`${stripPath}/outlets/0/timer`, { action: "off", minutes })),
@@ -127,19 +127,19 @@ describe("setting a timer", () => {
     expect(responses.map((response) => response.status)).toEqual([400, 200, 400, 200, 400]);
   });
 
-  it("refuses an outlet that the strip lacks", async () => {
+  test("refuses an outlet that the strip lacks", async () => {
     const { setTimer } = await setUpStrip();
     await expect(setTimer(4, { action: "off", minutes: 5 })).rejects.toThrow("not_found");
   });
 
-  it("leaves one active timer after concurrent saves", async () => {
+  test("leaves one active timer after concurrent saves", async () => {
     const { setTimer, listTimers } = await setUpStrip();
     await Promise.all([5, 6, 7, 8].map((minutes) => setTimer(1, { action: "off", minutes })));
     expect(await listTimers()).toMatchObject([{ outletIndex: 1, status: "active" }]);
   });
 });
 
-it("hides schedules and timers from another account", async () => {
+test("hides schedules and timers from another account", async () => {
   const { stripPath, addSchedule, setTimer, listSchedules, listTimers } = await setUpStrip();
   const schedule = await addSchedule();
   const timer = await setTimer(0, { action: "off", minutes: 5 });
@@ -157,7 +157,7 @@ it("hides schedules and timers from another account", async () => {
   expect([await listSchedules(), await listTimers()]).toEqual([[schedule], [timer]]);
 });
 
-it("deletes a strip's schedules and timers with it", async () => {
+test("deletes a strip's schedules and timers with it", async () => {
   const { account, strip, stripPath, addSchedule, setTimer } = await setUpStrip();
   await addSchedule();
   await setTimer(0, { action: "off", minutes: 5 });

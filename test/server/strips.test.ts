@@ -1,9 +1,8 @@
 import { describe, expect, test } from "vitest";
 import { readStrip, switchOutlet } from "../support/commands.ts";
-import { pairStrip, registerAccount, requireSuccess } from "../support/index.ts";
+import { pairStrip, registerAccount, requireSuccess, startSuiteServer } from "../support/index.ts";
 import { connectManualStrip, findManualStrip, pairManualStrip, postClaim } from "../support/manual-strip.ts";
 import { getRefusal } from "../support/refusal.ts";
-import { startSuiteServer } from "../support/suite.ts";
 
 const server = await startSuiteServer();
 

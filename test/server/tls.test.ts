@@ -4,9 +4,8 @@ import { join } from "node:path";
 import { afterAll, expect, onTestFinished, test } from "vitest";
 import { createCertificate } from "../support/certificate.ts";
 import { sendCommand } from "../support/commands.ts";
-import { connectPhone, pairStrip, registerAccount, startTestServer } from "../support/index.ts";
+import { connectPhone, pairStrip, registerAccount, startSuiteServer, startTestServer } from "../support/index.ts";
 import { getRefusal } from "../support/refusal.ts";
-import { startSuiteServer } from "../support/suite.ts";
 
 const directory = await mkdtemp(join(tmpdir(), "qabas-tls-"));
 const environment = { TLS_CERT_FILE: join(directory, "cert.pem"), TLS_KEY_FILE: join(directory, "key.pem") };

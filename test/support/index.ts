@@ -6,6 +6,7 @@ export { bindAccount, registerAccount, type TestAccount } from "./account.ts";
 export { findFreePort } from "./free-port.ts";
 export { pairStrip, type PairedStrip, type PairStripOptions } from "./pair-strip.ts";
 export { connectPhone, type PhoneEvent, type TestPhone } from "./phone.ts";
+export { startSuiteServer } from "./suite.ts";
 export { TestClock } from "./test-clock.ts";
 export { createTestDatabase } from "./test-database.ts";
 export { startTestServer, type TestServer, type TestServerOptions } from "./test-server.ts";

@@ -1,10 +1,10 @@
 import type { Weekday } from "@qabas/contract";
-import { expect, it } from "vitest";
+import { expect, test } from "vitest";
 import { describeDays, formatCountdown, formatRunTime } from "./schedule-text";
 
 const removeIsolates = (text: string) => text.replace(/[\u2066-\u2069]/g, "");
 
-it.each<[Weekday[], string]>([
+test.each<[Weekday[], string]>([
   [[0, 1, 2, 3, 4, 5, 6], "كل يوم"],
   [[0, 1, 2, 3, 4], "من الأحد إلى الخميس"],
   [[0, 1, 2, 3, 4, 6], "من السبت إلى الخميس"],
@@ -14,7 +14,7 @@ it.each<[Weekday[], string]>([
   expect(describeDays(days)).toBe(expected);
 });
 
-it.each([
+test.each([
   ["2027-01-08T20:00Z", "أمس 23:00"],
   ["2027-01-09T04:00Z", "اليوم 07:00"],
   ["2027-01-09T21:00Z", "غدًا 00:00"],
@@ -23,7 +23,7 @@ it.each([
   expect(removeIsolates(formatRunTime(time, Date.parse("2027-01-08T22:00Z"), 180))).toBe(expected);
 });
 
-it.each([
+test.each([
   [86_400_000, "24:00:00"],
   [1_798_400, "0:29:58"],
   [-5000, "0:00:00"],

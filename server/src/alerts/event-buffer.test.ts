@@ -1,8 +1,8 @@
-import { describe, expect, it, vi } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import { EventBuffer } from "./event-buffer.ts";
 
 describe("EventBuffer", () => {
-  it("merges the events of a failed flush with those that arrived during it, in order", async () => {
+  test("merges the events of a failed flush with those that arrived during it, in order", async () => {
     const buffer = new EventBuffer<string>((earlier, later) => earlier + later);
     buffer.add("key", "a");
     const failedFlush = buffer.flush(() => Promise.reject(new Error("unavailable")));

@@ -1,9 +1,9 @@
 import type { EnergyRange } from "@qabas/contract";
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import { getCalendarRange } from "./calendar-range.ts";
 
 describe("getCalendarRange", () => {
-  it.each<[EnergyRange, string, string, string, string, number]>([
+  test.each<[EnergyRange, string, string, string, string, number]>([
     ["day", "Asia/Riyadh", "2027-01-08T21:00Z", "2027-01-08T21:00Z", "2027-01-09T21:00Z", 24],
     ["day", "Africa/Cairo", "2027-04-30T10:00Z", "2027-04-29T22:00Z", "2027-04-30T21:00Z", 23],
     ["day", "Africa/Cairo", "2027-10-28T21:30Z", "2027-10-27T21:00Z", "2027-10-28T22:00Z", 25],
@@ -17,7 +17,7 @@ describe("getCalendarRange", () => {
     expect(calendarRange.periodStarts).toHaveLength(periodCount);
   });
 
-  it("starts the hours of a half-hour zone at 00:30", () => {
+  test("starts the hours of a half-hour zone at 00:30", () => {
     const { periodStarts } = getCalendarRange("day", "Asia/Kolkata", Date.parse("2027-01-08T10:00Z"));
     expect([periodStarts[0], periodStarts.length]).toEqual([Date.parse("2027-01-07T19:00Z"), 24]);
   });

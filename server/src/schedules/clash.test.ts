@@ -1,16 +1,16 @@
 import type { ScheduleInput } from "@qabas/contract";
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import { isClash } from "./clash.ts";
 
 const morningOn: ScheduleInput = { outletIndexes: [0, 1], action: "on", time: "07:00", days: [0, 1], enabled: true };
 const morningOff: ScheduleInput = { outletIndexes: [1, 2], action: "off", time: "07:00", days: [1, 2], enabled: true };
 
 describe("isClash", () => {
-  it("finds opposite actions that share one outlet and one weekday", () => {
+  test("finds opposite actions that share one outlet and one weekday", () => {
     expect(isClash(morningOn, morningOff)).toBe(true);
   });
 
-  it.each<Partial<ScheduleInput>>([
+  test.each<Partial<ScheduleInput>>([
     { action: "on" },
     { time: "07:01" },
     { days: [2] },

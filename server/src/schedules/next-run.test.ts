@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS, WEEKDAYS } from "@qabas/contract";
 import fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import { findNextRun, type Recurrence } from "./next-run.ts";
 
 const STEP_MS = 15 * MINUTE_MS;
@@ -43,27 +43,27 @@ const CLOCK_CHANGES = [
 describe("findNextRun", () => {
   const daily = (time: string): Recurrence => ({ time, days: [...WEEKDAYS] });
 
-  it("picks today's occurrence until the instant it is due", () => {
+  test("picks today's occurrence until the instant it is due", () => {
     expect(findNextRunText(daily("07:00"), "Asia/Riyadh", "2027-01-10T03:59:59.999Z")).toBe("2027-01-10T04:00Z");
     expect(findNextRunText(daily("07:00"), "Asia/Riyadh", "2027-01-10T04:00Z")).toBe("2027-01-11T04:00Z");
   });
 
-  it("reads the weekday in the zone, not in UTC", () => {
+  test("reads the weekday in the zone, not in UTC", () => {
     expect(findNextRunText({ time: "01:00", days: [0] }, "Asia/Dubai", "2027-01-08T12:00Z")).toBe("2027-01-09T21:00Z");
   });
 
-  it("runs a skipped time at the jump", () => {
+  test("runs a skipped time at the jump", () => {
     const fridays: Recurrence = { time: "00:30", days: [5] };
     expect(findNextRunText(fridays, "Africa/Cairo", "2027-04-29T12:00Z")).toBe("2027-04-29T22:00Z");
     expect(findNextRunText(fridays, "Africa/Cairo", "2027-04-29T22:00Z")).toBe("2027-05-06T21:30Z");
   });
 
-  it("runs a repeated time only on its first pass", () => {
+  test("runs a repeated time only on its first pass", () => {
     expect(findNextRunText(daily("23:30"), "Africa/Cairo", "2027-10-28T12:00Z")).toBe("2027-10-28T20:30Z");
     expect(findNextRunText(daily("23:30"), "Africa/Cairo", "2027-10-28T21:10Z")).toBe("2027-10-29T21:30Z");
   });
 
-  it("agrees with a brute-force search around clock changes", () => {
+  test("agrees with a brute-force search around clock changes", () => {
     // Most clock changes fall between 22:00 and 04:00.
     const quarterHour = fc.oneof(fc.integer({ min: 0, max: 95 }), fc.integer({ min: 88, max: 112 }));
     const recurrence = fc.record({

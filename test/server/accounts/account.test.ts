@@ -1,17 +1,16 @@
-import { afterAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import {
   connectPhone,
   createApiClient,
   pairStrip,
   registerAccount,
   requireSuccess,
-  startTestServer,
+  startSuiteServer,
   type TestAccount,
 } from "../../support/index.ts";
 import { startSecondSession } from "./second-session.ts";
 
-const server = await startTestServer();
-afterAll(() => server.close());
+const server = await startSuiteServer();
 
 async function getSignInStatus({ email }: TestAccount, password: string) {
   return (await createApiClient(server).post("/api/auth/login", { email, password })).status;

@@ -1,10 +1,9 @@
-import { afterAll, expect, test } from "vitest";
-import { pairStrip, registerAccount, requireSuccess, startTestServer, type TestAccount } from "../../support/index.ts";
+import { expect, test } from "vitest";
+import { pairStrip, registerAccount, requireSuccess, startSuiteServer, type TestAccount } from "../../support/index.ts";
 
 const TABLES_WITHOUT_OWNER = ["deleted_strips", "migrations", "sign_in_nonces", "socket_io_attachments"];
 
-const server = await startTestServer();
-afterAll(() => server.close());
+const server = await startSuiteServer();
 
 async function listAccountTables() {
   const sql = "SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public' AND tablename <> ALL($1)";

@@ -1,10 +1,15 @@
 import { randomUUID } from "node:crypto";
-import { afterAll, describe, expect, test } from "vitest";
-import { connectPhone, createApiClient, registerAccount, startTestServer } from "../../support/index.ts";
+import { describe, expect, test } from "vitest";
+import {
+  connectPhone,
+  createApiClient,
+  registerAccount,
+  startSuiteServer,
+  startTestServer,
+} from "../../support/index.ts";
 import { waitForResetCode } from "../../support/reset-code.ts";
 
-const server = await startTestServer();
-afterAll(() => server.close());
+const server = await startSuiteServer();
 const anonymous = createApiClient(server);
 
 const requestCode = (email: string) => anonymous.post("/api/auth/reset-code", { email });

@@ -1,11 +1,16 @@
 import { randomUUID } from "node:crypto";
 import type { PlatformProvider } from "@qabas/contract";
 import { createLocalTokenIssuer } from "@qabas/dev/accounts/local-token-issuer.ts";
-import { afterAll, describe, expect, test } from "vitest";
-import { createApiClient, registerAccount, requireSuccess, startTestServer } from "../../support/index.ts";
+import { describe, expect, test } from "vitest";
+import {
+  createApiClient,
+  registerAccount,
+  requireSuccess,
+  startSuiteServer,
+  startTestServer,
+} from "../../support/index.ts";
 
-const server = await startTestServer();
-afterAll(() => server.close());
+const server = await startSuiteServer();
 const anonymous = createApiClient(server);
 
 const REJECTION = { status: 401, body: { error: { code: "platform_token_rejected" } } };

@@ -1,10 +1,9 @@
 import { DAY_MS } from "@qabas/contract";
-import { afterAll, describe, expect, test } from "vitest";
-import { bindAccount, connectPhone, registerAccount, startTestServer } from "../../support/index.ts";
+import { describe, expect, test } from "vitest";
+import { bindAccount, connectPhone, registerAccount, startSuiteServer, startTestServer } from "../../support/index.ts";
 import { startSecondSession } from "./second-session.ts";
 
-const server = await startTestServer();
-afterAll(() => server.close());
+const server = await startSuiteServer();
 
 describe("sign-out", () => {
   test("refuses the token at once and closes its socket", async () => {

@@ -1,10 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { afterAll, describe, expect, test } from "vitest";
-import { createApiClient, registerAccount, startTestServer } from "../../support/index.ts";
+import { describe, expect, test } from "vitest";
+import { createApiClient, registerAccount, startSuiteServer } from "../../support/index.ts";
 
 // Behind a trusted proxy, a test can state each request's IP address.
-const server = await startTestServer({ environment: { TRUST_PROXY: "true", GATEWAY_URL: "mqtt://127.0.0.1" } });
-afterAll(() => server.close());
+const server = await startSuiteServer({ environment: { TRUST_PROXY: "true", GATEWAY_URL: "mqtt://127.0.0.1" } });
 const anonymous = createApiClient(server);
 
 const createEmail = () => `${randomUUID()}@qabas.test`;

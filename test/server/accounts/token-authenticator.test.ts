@@ -1,10 +1,9 @@
-import { afterAll, expect, onTestFinished, test, vi } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { createTokenAuthenticator } from "../../../server/src/accounts/token-authenticator.ts";
 import { createDatabasePools } from "../../../server/src/db/database.ts";
-import { registerAccount, startTestServer, TestClock } from "../../support/index.ts";
+import { registerAccount, startSuiteServer, TestClock } from "../../support/index.ts";
 
-const server = await startTestServer();
-afterAll(() => server.close());
+const server = await startSuiteServer();
 
 /** An authenticator on the server's database, with its own connections and a clock that runs no job. */
 function createAuthenticator({ cluster = false } = {}) {

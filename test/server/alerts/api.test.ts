@@ -1,14 +1,12 @@
 import { MINUTE_MS, type AlertRule, type Notification, type Page } from "@qabas/contract";
-import { afterAll, afterEach, describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import { insertNotifications, setUpAlertAccount } from "../../support/alerts.ts";
-import { connectPhone, pairStrip, registerAccount, startTestServer } from "../../support/index.ts";
+import { connectPhone, pairStrip, registerAccount, startSuiteServer } from "../../support/index.ts";
 
-const server = await startTestServer();
-afterAll(() => server.close());
-afterEach(() => server.closeClients());
+const server = await startSuiteServer();
 
 describe("alert rules", () => {
-  it("start with the offline and schedule rules on", async () => {
+  test("start with the offline and schedule rules on", async () => {
     const account = await registerAccount(server);
     expect((await account.get("/api/alert-rules")).body).toMatchObject([
       { userId: account.user.id, stripId: null, type: "offline", enabled: true },
@@ -18,19 +16,19 @@ describe("alert rules", () => {
     ]);
   });
 
-  it("store a threshold typed in Arabic-Indic digits as a number", async () => {
+  test("store a threshold typed in Arabic-Indic digits as a number", async () => {
     const { saveRules } = await setUpAlertAccount(server);
     const rules = await saveRules([{ type: "overConsumption", enabled: true, thresholdW: "١٥٠٠" }]);
     expect(rules.at(-1)).toMatchObject({ type: "overConsumption", enabled: true, thresholdW: 1500 });
   });
 
-  it("name the field of a missing threshold", async () => {
+  test("name the field of a missing threshold", async () => {
     const account = await registerAccount(server);
     const response = await account.put("/api/alert-rules", { rules: [{ type: "overConsumption", enabled: true }] });
     expect(response).toMatchObject({ status: 400, body: { error: { field: "rules.0.thresholdW" } } });
   });
 
-  it("refuse a consumption rule for a strip without metering", async () => {
+  test("refuse a consumption rule for a strip without metering", async () => {
     const account = await registerAccount(server);
     const strip = await pairStrip(account, { supportsMetering: false });
     const rules = [{ type: "overConsumption", enabled: true, thresholdW: 100 }];
@@ -38,7 +36,7 @@ describe("alert rules", () => {
     expect(response).toMatchObject({ status: 409, body: { error: { code: "not_supported" } } });
   });
 
-  it("remove a strip's own rule when a save omits it", async () => {
+  test("remove a strip's own rule when a save omits it", async () => {
     const { account, saveRules } = await setUpAlertAccount(server);
     const strip = await pairStrip(account);
     await saveRules([{ type: "offline", enabled: false }], strip.id);
@@ -46,7 +44,7 @@ describe("alert rules", () => {
     expect(rules.filter((rule) => rule.stripId === strip.id)).toEqual([]);
   });
 
-  it("go with their strip", async () => {
+  test("go with their strip", async () => {
     const { account, saveRules } = await setUpAlertAccount(server);
     const strip = await pairStrip(account);
     expect(await saveRules([{ type: "offline", enabled: false }], strip.id)).toHaveLength(5);
@@ -54,7 +52,7 @@ describe("alert rules", () => {
     expect((await account.get<AlertRule[]>("/api/alert-rules")).body).toHaveLength(4);
   });
 
-  it("tell the account's phones about a save", async () => {
+  test("tell the account's phones about a save", async () => {
     const { account, saveRules } = await setUpAlertAccount(server);
     const phone = await connectPhone(account);
     await saveRules([{ type: "offline", enabled: false }]);
@@ -76,7 +74,7 @@ describe("the alert history", () => {
     };
   }
 
-  it("pages newest first, without repeats when rows arrive between pages", async () => {
+  test("pages newest first, without repeats when rows arrive between pages", async () => {
     const { strip, getPage } = await setUpHistory(35);
     const firstPage = await getPage();
     await insertNotifications(server, strip, 2);
@@ -86,19 +84,19 @@ describe("the alert history", () => {
     expect(secondPage.nextCursor).toBeNull();
   });
 
-  it("refuses a malformed cursor", async () => {
+  test("refuses a malformed cursor", async () => {
     const account = await registerAccount(server);
     const response = await account.get("/api/notifications?cursor=99999999999999999999");
     expect(response).toMatchObject({ status: 400, body: { error: { field: "cursor" } } });
   });
 
-  it("marks one row read", async () => {
+  test("marks one row read", async () => {
     const { account, listAlerts } = await setUpHistory(2);
     await account.patch(`/api/notifications/${(await listAlerts())[1]!.id}`, { read: true });
     expect(await listAlerts()).toMatchObject([{ read: false }, { read: true }]);
   });
 
-  it("leaves unread a row that arrived after the ones marked read", async () => {
+  test("leaves unread a row that arrived after the ones marked read", async () => {
     const { account, strip, listAlerts, countUnread } = await setUpHistory(3);
     const [newestSeen] = await listAlerts();
     await insertNotifications(server, strip, 1);
@@ -106,7 +104,7 @@ describe("the alert history", () => {
     expect(await countUnread()).toBe(1);
   });
 
-  it("lists and marks the rows of one strip", async () => {
+  test("lists and marks the rows of one strip", async () => {
     const { account, getPage, countUnread } = await setUpHistory(3);
     const otherStrip = await pairStrip(account);
     await insertNotifications(server, otherStrip, 2);
@@ -116,7 +114,7 @@ describe("the alert history", () => {
     expect(await countUnread()).toBe(3);
   });
 
-  it("is closed to another account", async () => {
+  test("is closed to another account", async () => {
     const { strip, listAlerts } = await setUpHistory(1);
     const { id } = (await listAlerts())[0]!;
     const otherAccount = await registerAccount(server);
@@ -125,13 +123,13 @@ describe("the alert history", () => {
     expect((await otherAccount.post("/api/notifications/read-all", { throughId: id })).status).toBe(404);
   });
 
-  it("outlasts a deleted strip", async () => {
+  test("outlasts a deleted strip", async () => {
     const { account, strip, listAlerts } = await setUpHistory(1);
     await account.delete(`/api/strips/${strip.id}`);
     expect(await listAlerts()).toMatchObject([{ stripId: null }]);
   });
 
-  it("keeps a row for 90 days", async () => {
+  test("keeps a row for 90 days", async () => {
     const dayMs = 24 * 60 * MINUTE_MS;
     const { saveRules, listAlerts } = await setUpHistory(1);
     await saveRules([{ type: "offline", enabled: false }]);

@@ -1,20 +1,18 @@
 import { MINUTE_MS } from "@qabas/contract";
 import { queryDatabase, replaceDatabaseName } from "@qabas/dev/database.ts";
-import { afterAll, afterEach, describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import { setUpAlertAccount } from "../../support/alerts.ts";
 import {
   connectPhone,
   pairStrip,
-  startTestServer,
+  startSuiteServer,
   TestClock,
   waitUntil,
   type PairedStrip,
 } from "../../support/index.ts";
 
 // Silent, because the database outage makes every job log an error.
-const server = await startTestServer({ environment: { CLUSTER: "true", LOG_LEVEL: "silent" } });
-afterAll(() => server.close());
-afterEach(() => server.closeClients());
+const server = await startSuiteServer({ environment: { CLUSTER: "true", LOG_LEVEL: "silent" } });
 
 async function setUpStrip() {
   const alertAccount = await setUpAlertAccount(server);
@@ -38,7 +36,7 @@ async function setDatabaseAvailable(isAvailable: boolean) {
 }
 
 describe("the offline alert", () => {
-  it("adds one row and sends one push, over the socket and to the relay", async () => {
+  test("adds one row and sends one push, over the socket and to the relay", async () => {
     const { account, strip, listAlerts, listPushes } = await setUpStrip();
     const phone = await connectPhone(account);
     strip.device.cutPower();
@@ -49,7 +47,7 @@ describe("the offline alert", () => {
     expect(listPushes()).toEqual([(await phone.waitForEvent("push")).payload]);
   });
 
-  it("fires again for the next outage", async () => {
+  test("fires again for the next outage", async () => {
     const { strip, listAlerts } = await setUpStrip();
     strip.device.cutPower();
     await server.clock.advance(3 * MINUTE_MS);
@@ -59,7 +57,7 @@ describe("the offline alert", () => {
     expect(await listAlerts()).toHaveLength(2);
   });
 
-  it("ignores twenty dropouts of 30 s", async () => {
+  test("ignores twenty dropouts of 30 s", async () => {
     const { strip, listAlerts } = await setUpStrip();
     for (let dropoutCount = 0; dropoutCount < 20; dropoutCount++) {
       strip.device.cutPower();
@@ -69,7 +67,7 @@ describe("the offline alert", () => {
     expect(await listAlerts()).toEqual([]);
   });
 
-  it("gives forty rows and one push for forty strips that go offline over 30 s", async () => {
+  test("gives forty rows and one push for forty strips that go offline over 30 s", async () => {
     const { account, listAlerts, listPushes } = await setUpAlertAccount(server);
     const groups: PairedStrip[][] = [];
     while (groups.length < 4) groups.push(await Promise.all(Array.from({ length: 10 }, () => pairStrip(account))));
@@ -84,7 +82,7 @@ describe("the offline alert", () => {
     expect(listPushes()).toMatchObject([{ title: "انقطع اتصال 40 مشتركًا", stripId: null }]);
   });
 
-  it.each([true, false])("follows a strip's own rule (enabled: %s) over the account's", async (enabled) => {
+  test.each([true, false])("follows a strip's own rule (enabled: %s) over the account's", async (enabled) => {
     const { account, strip, saveRules, listAlerts } = await setUpStrip();
     const otherStrip = await pairStrip(account);
     await saveRules([{ type: "offline", enabled: !enabled }]);
@@ -94,7 +92,7 @@ describe("the offline alert", () => {
     expect(await listAlerts()).toMatchObject([{ stripId: enabled ? strip.id : otherStrip.id }]);
   });
 
-  it("does not report an outage from before its rule was enabled", async () => {
+  test("does not report an outage from before its rule was enabled", async () => {
     const { strip, saveRules, listAlerts } = await setUpStrip();
     await saveRules([{ type: "offline", enabled: false }]);
     strip.device.cutPower();
@@ -104,7 +102,7 @@ describe("the offline alert", () => {
     expect(await listAlerts()).toEqual([]);
   });
 
-  it("is neither repeated nor left unpushed by a restart", async () => {
+  test("is neither repeated nor left unpushed by a restart", async () => {
     const { strip, listAlerts, listPushes } = await setUpStrip();
     strip.device.cutPower();
     await server.clock.advance(121_000);
@@ -115,7 +113,7 @@ describe("the offline alert", () => {
     expect(listPushes()).toHaveLength(1);
   });
 
-  it("is raised once by two servers that poll together", async () => {
+  test("is raised once by two servers that poll together", async () => {
     const { account, strip, listAlerts, listPushes } = await setUpStrip();
     const secondClock = new TestClock();
     await secondClock.setTime(server.clock.now());
@@ -130,7 +128,7 @@ describe("the offline alert", () => {
     for (const { payload } of events) expect(listPushes()).toEqual([payload]);
   });
 
-  it.each([
+  test.each([
     { part: "server", stop: () => server.stop(), start: () => server.start() },
     { part: "database", stop: () => setDatabaseAvailable(false), start: () => setDatabaseAvailable(true) },
   ])("gives strips 120 s to return after the $part was down", async ({ stop, start }) => {

@@ -1,11 +1,9 @@
 import { MINUTE_MS } from "@qabas/contract";
-import { afterAll, afterEach, describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import { setUpAlertAccount } from "../../support/alerts.ts";
-import { bindAccount, pairStrip, startTestServer, waitUntil, type PairStripOptions } from "../../support/index.ts";
+import { bindAccount, pairStrip, startSuiteServer, waitUntil, type PairStripOptions } from "../../support/index.ts";
 
-const server = await startTestServer({ environment: { CLUSTER: "true" } });
-afterAll(() => server.close());
-afterEach(() => server.closeClients());
+const server = await startSuiteServer({ environment: { CLUSTER: "true" } });
 
 const RULE = { type: "overConsumption", enabled: true, thresholdW: 1500 };
 const LOADED_STRIP: PairStripOptions = { name: "المطبخ", relays: [true, true], loads: [1000, 620] };
@@ -28,7 +26,7 @@ async function setUpLoadedStrip() {
 }
 
 describe("the over-consumption alert", () => {
-  it("fires after 5 minutes above the threshold, counted across a restart", async () => {
+  test("fires after 5 minutes above the threshold, counted across a restart", async () => {
     const { reportFor, restartServer, listAlerts, listPushes } = await setUpLoadedStrip();
     await reportFor(4);
     expect(await listAlerts()).toEqual([]);
@@ -39,7 +37,7 @@ describe("the over-consumption alert", () => {
     expect(listPushes()).toHaveLength(1);
   });
 
-  it("counts again after one reading at the threshold", async () => {
+  test("counts again after one reading at the threshold", async () => {
     const { strip, reportFor, listAlerts } = await setUpLoadedStrip();
     await reportFor(4);
     strip.device.setLoad(1, 500);
@@ -49,7 +47,7 @@ describe("the over-consumption alert", () => {
     expect(await listAlerts()).toEqual([]);
   });
 
-  it("fires at most once an hour, across a restart and a save of the rule", async () => {
+  test("fires at most once an hour, across a restart and a save of the rule", async () => {
     const { reportFor, restartServer, saveRules, listAlerts } = await setUpLoadedStrip();
     await reportFor(5);
     await restartServer();
@@ -61,7 +59,7 @@ describe("the over-consumption alert", () => {
     expect(await listAlerts()).toHaveLength(2);
   });
 
-  it("shares a rule's hour between two servers, and gives a strip's own rule its own", async () => {
+  test("shares a rule's hour between two servers, and gives a strip's own rule its own", async () => {
     const { account, strip, reportFor, saveRules, listAlerts } = await setUpLoadedStrip();
     await reportFor(5);
     const secondAccount = bindAccount(account, await server.startSecondServer());

@@ -4,7 +4,7 @@ import type { AddressInfo } from "node:net";
 import { json } from "node:stream/consumers";
 import { MINUTE_MS, type PushToken, type Session } from "@qabas/contract";
 import { createRelayPushSender } from "@qabas/server";
-import { afterAll, afterEach, describe, expect, it } from "vitest";
+import { afterAll, afterEach, describe, expect, test } from "vitest";
 import { createPushToken, setUpAlertAccount } from "../../support/alerts.ts";
 import {
   connectPhone,
@@ -56,7 +56,7 @@ async function setUpOutage() {
 }
 
 describe("the push relay", () => {
-  it("receives a Gorush notification for each of the account's phones", async () => {
+  test("receives a Gorush notification for each of the account's phones", async () => {
     const { account, pushToken: androidToken } = await setUpOutage();
     const { email, password } = account;
     const secondSession = await requireSuccess(account.post<Session>("/api/auth/login", { email, password }));
@@ -75,13 +75,13 @@ describe("the push relay", () => {
     expect(listRelayed(androidToken)[0]).not.toHaveProperty("topic");
   });
 
-  it("is called at Gorush's default path, with the credentials of its URL", async () => {
+  test("is called at Gorush's default path, with the credentials of its URL", async () => {
     await setUpOutage();
     await server.clock.advance(3 * MINUTE_MS);
     expect(acceptedRequests.at(-1)).toMatchObject({ url: "/api/push", authorization: `Basic ${btoa("qabas:p@ss")}` });
   });
 
-  it("receives a push again after failing, which does not hold up the socket", async () => {
+  test("receives a push again after failing, which does not hold up the socket", async () => {
     const { account, pushToken } = await setUpOutage();
     const phone = await connectPhone(account);
     relayStatus = 503;
@@ -92,14 +92,14 @@ describe("the push relay", () => {
     expect(listRelayed(pushToken)).toHaveLength(1);
   });
 
-  it("receives nothing for a session that signed out", async () => {
+  test("receives nothing for a session that signed out", async () => {
     const { account, pushToken } = await setUpOutage();
     await account.post("/api/auth/logout");
     await server.clock.advance(3 * MINUTE_MS);
     expect(listRelayed(pushToken)).toEqual([]);
   });
 
-  it("receives nothing of the first owner's once another account registers the phone's token", async () => {
+  test("receives nothing of the first owner's once another account registers the phone's token", async () => {
     const { pushToken, listAlerts } = await setUpOutage();
     const nextOwner = await registerAccount(server);
     await requireSuccess(nextOwner.put("/api/push-token", pushToken));

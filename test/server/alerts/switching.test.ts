@@ -1,12 +1,10 @@
 import { MINUTE_MS } from "@qabas/contract";
-import { afterAll, afterEach, describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import { setUpAlertAccount } from "../../support/alerts.ts";
-import { connectPhone, pairStrip, requireSuccess, startTestServer, waitUntil } from "../../support/index.ts";
+import { connectPhone, pairStrip, requireSuccess, startSuiteServer, waitUntil } from "../../support/index.ts";
 import { DAILY_SCHEDULE } from "../../support/schedules.ts";
 
-const server = await startTestServer();
-afterAll(() => server.close());
-afterEach(() => server.closeClients());
+const server = await startSuiteServer();
 
 const setTimeOfDay = (hour: number, minute: number) =>
   server.clock.setTime(new Date(server.clock.now()).setUTCHours(hour, minute, 0, 0));
@@ -35,7 +33,7 @@ function waitForFiringsToEnd() {
 }
 
 describe("the outlet change alert", () => {
-  it("names an outlet that was switched at the strip", async () => {
+  test("names an outlet that was switched at the strip", async () => {
     const { strip, saveRules, waitForAlerts } = await setUpStrip();
     await saveRules([{ type: "outletChange", enabled: true }]);
     strip.device.pressButton(1);
@@ -43,7 +41,7 @@ describe("the outlet change alert", () => {
     expect(await waitForAlerts(1)).toMatchObject([{ ruleType: "outletChange", severity: "info", body }]);
   });
 
-  it("is silent by default, for a protected outlet too", async () => {
+  test("is silent by default, for a protected outlet too", async () => {
     const { account, strip, listAlerts } = await setUpStrip();
     const phone = await connectPhone(account);
     strip.device.pressButton(0);
@@ -52,7 +50,7 @@ describe("the outlet change alert", () => {
     expect(await listAlerts()).toEqual([]);
   });
 
-  it("stores a change that was still buffered at shutdown", async () => {
+  test("stores a change that was still buffered at shutdown", async () => {
     const { account, strip, saveRules, listAlerts } = await setUpStrip();
     await saveRules([{ type: "outletChange", enabled: true }]);
     const phone = await connectPhone(account);
@@ -66,7 +64,7 @@ describe("the outlet change alert", () => {
 describe("a protected outlet that comes back off after a power cut", () => {
   const body = "عاد اتصال المشترك «المحل»، لكنّ المنفذ «الثلاجة» مطفأ. لن يُعاد التشغيل تلقائيًا.";
 
-  it("raises one alert that names it, and nothing is switched", async () => {
+  test("raises one alert that names it, and nothing is switched", async () => {
     const { strip, waitForAlerts, listAlerts, listPushes } = await setUpStrip();
     strip.device.cutPower();
     strip.device.restorePower("off");
@@ -77,7 +75,7 @@ describe("a protected outlet that comes back off after a power cut", () => {
     expect(strip.device.commandLog).toEqual([]);
   });
 
-  it("is not named again by the outlet change rule", async () => {
+  test("is not named again by the outlet change rule", async () => {
     const { strip, saveRules, waitForAlerts } = await setUpStrip();
     await saveRules([{ type: "outletChange", enabled: true }]);
     strip.device.cutPower();
@@ -90,7 +88,7 @@ describe("a protected outlet that comes back off after a power cut", () => {
 });
 
 describe("the schedule alert", () => {
-  it("reports a run, without its skipped protected outlet", async () => {
+  test("reports a run, without its skipped protected outlet", async () => {
     const { addOffSchedule, waitForAlerts } = await setUpStrip();
     await addOffSchedule([0, 1, 2]);
     await setTimeOfDay(21, 51);
@@ -98,7 +96,7 @@ describe("the schedule alert", () => {
     expect(await waitForAlerts(1)).toMatchObject([{ ruleType: "schedule", title: "تم تنفيذ جدول الساعة 21:51", body }]);
   });
 
-  it("names only the outlet that was not confirmed", async () => {
+  test("names only the outlet that was not confirmed", async () => {
     const { account, strip, addOffSchedule, waitForAlerts } = await setUpStrip();
     const phone = await connectPhone(account);
     await addOffSchedule([1, 2]);
@@ -110,7 +108,7 @@ describe("the schedule alert", () => {
     expect(await waitForAlerts(1)).toMatchObject([{ severity: "warning", body }]);
   });
 
-  it("is not raised when every outlet was protected", async () => {
+  test("is not raised when every outlet was protected", async () => {
     const { addOffSchedule, listAlerts } = await setUpStrip();
     await addOffSchedule([0]);
     await setTimeOfDay(21, 51);
@@ -118,7 +116,7 @@ describe("the schedule alert", () => {
     expect(await listAlerts()).toEqual([]);
   });
 
-  it("is not raised while its rule is off", async () => {
+  test("is not raised while its rule is off", async () => {
     const { strip, addOffSchedule, saveRules, listAlerts } = await setUpStrip();
     await saveRules([{ type: "schedule", enabled: false }]);
     await addOffSchedule([1]);
@@ -128,7 +126,7 @@ describe("the schedule alert", () => {
     expect(await listAlerts()).toEqual([]);
   });
 
-  it("fails a timer once if its strip is away, and sends nothing when the strip returns", async () => {
+  test("fails a timer once if its strip is away, and sends nothing when the strip returns", async () => {
     const { account, strip, stripPath, listAlerts } = await setUpStrip();
     await requireSuccess(account.put(`${stripPath}/outlets/1/timer`, { action: "off", minutes: 10 }));
     strip.device.cutPower();
@@ -145,7 +143,7 @@ describe("the schedule alert", () => {
     expect(strip.device.commandLog).toEqual([]);
   });
 
-  it("reports a schedule that the server was down for", async () => {
+  test("reports a schedule that the server was down for", async () => {
     const { addOffSchedule, waitForAlerts } = await setUpStrip();
     await addOffSchedule([0, 1]);
     await server.stop();

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import type { ConsumptionStreak } from "../models.ts";
 import { extendStreak, isStreakComplete, mergeSpans, type ReadingSpan } from "./consumption-streak.ts";
 
@@ -18,7 +18,7 @@ function buildStreak(spans: ReadingSpan[]) {
 }
 
 describe("a consumption streak", () => {
-  it.each([
+  test.each([
     { seconds: [0, 120, 240, 299], isComplete: false },
     { seconds: [0, 120, 240, 300], isComplete: true },
     { seconds: [0, 121, 240, 300], isComplete: false },
@@ -26,12 +26,12 @@ describe("a consumption streak", () => {
     expect(isStreakComplete(buildStreak(seconds.map((second) => createReading(second)))!)).toBe(isComplete);
   });
 
-  it("starts again when the threshold changes", () => {
+  test("starts again when the threshold changes", () => {
     const streak = extendStreak(buildStreak([createReading(0)]), createReading(60, 500), 200);
     expect(streak?.startedAt.getTime()).toBe(60_000);
   });
 
-  it("never starts earlier because readings were merged in the buffer", () => {
+  test("never starts earlier because readings were merged in the buffer", () => {
     const step = fc.record({ gapSeconds: fc.integer({ min: 1, max: 140 }), watts: fc.integer({ min: 95, max: 130 }) });
     const property = fc.property(fc.array(fc.array(step, { minLength: 1 })), (batches) => {
       let seconds = 0;
