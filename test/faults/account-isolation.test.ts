@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { switchOutlet } from "../support/commands.ts";
-import { pairStrip, registerAccount, startSuiteServer, waitUntil } from "../support/index.ts";
+import { pairStrip, registerAccount, waitUntil } from "../support/index.ts";
+import { startSuiteServer } from "../support/suite.ts";
 import { countBlockedStatements, lockTable } from "../support/table-lock.ts";
 
 const server = await startSuiteServer();

@@ -1,13 +1,7 @@
 import { afterEach, expect, test } from "vitest";
 import { readOutletStates, sendCommand, switchOutlet, waitForOutcome } from "../support/commands.ts";
-import {
-  bindAccount,
-  connectPhone,
-  pairStrip,
-  registerAccount,
-  requireSuccess,
-  startSuiteServer,
-} from "../support/index.ts";
+import { bindAccount, connectPhone, pairStrip, registerAccount, requireSuccess } from "../support/index.ts";
+import { startSuiteServer } from "../support/suite.ts";
 import { connectManualStrip, findManualStrip, pairManualStrip, postClaim } from "../support/manual-strip.ts";
 
 const stripServer = await startSuiteServer({ environment: { CLUSTER: "true" } });

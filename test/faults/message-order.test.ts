@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { readOutletStates, readStrip, sendCommand, waitForOutcome } from "../support/commands.ts";
-import { connectPhone, registerAccount, startSuiteServer } from "../support/index.ts";
+import { connectPhone, registerAccount } from "../support/index.ts";
+import { startSuiteServer } from "../support/suite.ts";
 import { connectManualStrip, pairManualStrip } from "../support/manual-strip.ts";
 
 const server = await startSuiteServer();

@@ -1,13 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { postCommand, readOutletStates, sendCommand, switchOutlet, waitForOutcome } from "../support/commands.ts";
-import {
-  connectPhone,
-  pairStrip,
-  registerAccount,
-  startSuiteServer,
-  waitUntil,
-  type PairedStrip,
-} from "../support/index.ts";
+import { connectPhone, pairStrip, registerAccount, waitUntil, type PairedStrip } from "../support/index.ts";
+import { startSuiteServer } from "../support/suite.ts";
 
 const server = await startSuiteServer();
 

@@ -1,13 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { Command, Pairing, Strip } from "@qabas/contract";
 import { describe, expect, test } from "vitest";
-import {
-  pairStrip,
-  registerAccount,
-  requireSuccess,
-  startSuiteServer,
-  type PairStripOptions,
-} from "../support/index.ts";
+import { pairStrip, registerAccount, requireSuccess, type PairStripOptions } from "../support/index.ts";
+import { startSuiteServer } from "../support/suite.ts";
 
 const server = await startSuiteServer();
 

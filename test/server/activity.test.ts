@@ -1,7 +1,8 @@
 import { DAY_MS, type ActivityItem, type Page } from "@qabas/contract";
 import { expect, test } from "vitest";
 import { sendCommand, startRun, switchOutlet, waitForRun } from "../support/commands.ts";
-import { connectPhone, pairStrip, registerAccount, requireSuccess, startSuiteServer } from "../support/index.ts";
+import { connectPhone, pairStrip, registerAccount, requireSuccess } from "../support/index.ts";
+import { startSuiteServer } from "../support/suite.ts";
 import { getRefusal } from "../support/refusal.ts";
 
 const server = await startSuiteServer();

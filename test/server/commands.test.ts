@@ -1,7 +1,8 @@
 import { commandSchema } from "@qabas/contract";
 import { describe, expect, test } from "vitest";
 import { postCommand, protectOutlet, readStrip, sendCommand, switchOutlet } from "../support/commands.ts";
-import { pairStrip, registerAccount, startSuiteServer, type PairStripOptions } from "../support/index.ts";
+import { pairStrip, registerAccount, type PairStripOptions } from "../support/index.ts";
+import { startSuiteServer } from "../support/suite.ts";
 import { getRefusal } from "../support/refusal.ts";
 
 const server = await startSuiteServer();

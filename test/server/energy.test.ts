@@ -5,11 +5,11 @@ import {
   pairStrip,
   registerAccount,
   requireSuccess,
-  startSuiteServer,
   waitUntil,
   type PairedStrip,
   type PairStripOptions,
 } from "../support/index.ts";
+import { startSuiteServer } from "../support/suite.ts";
 
 const server = await startSuiteServer({ environment: { CLUSTER: "true", LOG_LEVEL: "silent" } });
 

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { createApiClient, registerAccount, startSuiteServer } from "../support/index.ts";
+import { createApiClient, registerAccount } from "../support/index.ts";
+import { startSuiteServer } from "../support/suite.ts";
 import { getRefusal } from "../support/refusal.ts";
 
 const server = await startSuiteServer();

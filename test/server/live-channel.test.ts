@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { sendCommand, switchOutlet } from "../support/commands.ts";
-import { connectPhone, pairStrip, registerAccount, startSuiteServer, type PairStripOptions } from "../support/index.ts";
+import { connectPhone, pairStrip, registerAccount, type PairStripOptions } from "../support/index.ts";
+import { startSuiteServer } from "../support/suite.ts";
 
 const server = await startSuiteServer();
 

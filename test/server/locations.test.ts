@@ -1,7 +1,8 @@
 import type { Location } from "@qabas/contract";
 import { expect, test } from "vitest";
 import { readStrip } from "../support/commands.ts";
-import { pairStrip, registerAccount, requireSuccess, startSuiteServer } from "../support/index.ts";
+import { pairStrip, registerAccount, requireSuccess } from "../support/index.ts";
+import { startSuiteServer } from "../support/suite.ts";
 
 const server = await startSuiteServer();
 

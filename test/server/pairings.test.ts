@@ -1,7 +1,8 @@
 import { stripSchema } from "@qabas/contract";
 import { describe, expect, test } from "vitest";
 import { readStrip, sendCommand, switchOutlet } from "../support/commands.ts";
-import { pairStrip, registerAccount, requireSuccess, startSuiteServer } from "../support/index.ts";
+import { pairStrip, registerAccount, requireSuccess } from "../support/index.ts";
+import { startSuiteServer } from "../support/suite.ts";
 import {
   connectManualStrip,
   createPairing,

@@ -1,7 +1,8 @@
 import { runSchema, type Run } from "@qabas/contract";
 import { describe, expect, test } from "vitest";
 import { createDeadlineHeader, protectOutlet, startRun, switchOutlet, waitForRun } from "../support/commands.ts";
-import { pairStrip, registerAccount, requireSuccess, startSuiteServer, type PairedStrip } from "../support/index.ts";
+import { pairStrip, registerAccount, requireSuccess, type PairedStrip } from "../support/index.ts";
+import { startSuiteServer } from "../support/suite.ts";
 import { getRefusal } from "../support/refusal.ts";
 
 const server = await startSuiteServer();

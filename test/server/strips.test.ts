@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { readStrip, switchOutlet } from "../support/commands.ts";
-import { pairStrip, registerAccount, requireSuccess, startSuiteServer } from "../support/index.ts";
+import { pairStrip, registerAccount, requireSuccess } from "../support/index.ts";
+import { startSuiteServer } from "../support/suite.ts";
 import { connectManualStrip, findManualStrip, pairManualStrip, postClaim } from "../support/manual-strip.ts";
 import { getRefusal } from "../support/refusal.ts";
 

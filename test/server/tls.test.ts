@@ -4,7 +4,8 @@ import { join } from "node:path";
 import { afterAll, expect, onTestFinished, test } from "vitest";
 import { createCertificate } from "../support/certificate.ts";
 import { sendCommand } from "../support/commands.ts";
-import { connectPhone, pairStrip, registerAccount, startSuiteServer, startTestServer } from "../support/index.ts";
+import { connectPhone, pairStrip, registerAccount, startTestServer } from "../support/index.ts";
+import { startSuiteServer } from "../support/suite.ts";
 import { getRefusal } from "../support/refusal.ts";
 
 const directory = await mkdtemp(join(tmpdir(), "qabas-tls-"));

@@ -1,12 +1,10 @@
-export { createApiClient, requireSuccess, type ApiClient, type ApiResponse } from "@qabas/dev/api-client.ts";
+export { createApiClient, requireSuccess } from "@qabas/dev/api-client.ts";
 export { WRONG_WIFI_PASSWORD } from "@qabas/dev/strips/firmware.ts";
-export { SimulatedStrip, type SimulatedStripOptions } from "@qabas/dev/strips/simulated-strip.ts";
 export { waitUntil } from "@qabas/dev/wait-until.ts";
 export { bindAccount, registerAccount, type TestAccount } from "./account.ts";
 export { findFreePort } from "./free-port.ts";
 export { pairStrip, type PairedStrip, type PairStripOptions } from "./pair-strip.ts";
 export { connectPhone, type PhoneEvent, type TestPhone } from "./phone.ts";
-export { startSuiteServer } from "./suite.ts";
 export { TestClock } from "./test-clock.ts";
 export { createTestDatabase } from "./test-database.ts";
-export { startTestServer, type TestServer, type TestServerOptions } from "./test-server.ts";
+export { startTestServer, type TestServer } from "./test-server.ts";

@@ -6,7 +6,6 @@ export const locationSchema = z.object({ id: idSchema, userId: idSchema, name: z
 export type Location = z.infer<typeof locationSchema>;
 
 export const locationInputSchema = z.object({ name: createNameSchema(LIMITS.locationNameLength) });
-export type LocationInput = z.infer<typeof locationInputSchema>;
 
 /** Locations missing from `ids` keep their relative order, after the listed ones. */
 export const locationOrderSchema = z.object({ ids: z.array(idSchema).max(LIMITS.locationsPerAccount) });

@@ -31,7 +31,7 @@ export class MqttSocket {
     this.lastReceivedAt = context.clock.now();
     this.stream = client.conn as Socket;
     // Aedes pulls with `read()`, which emits `data` before it returns, so each chunk is checked before it is parsed.
-    this.stream.on("data", (chunk) => this.inspectChunk(chunk));
+    this.stream.on("data", (chunk: Buffer) => this.inspectChunk(chunk));
   }
 
   get isClosed(): boolean {

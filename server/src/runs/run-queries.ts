@@ -33,7 +33,7 @@ const RUN_COLUMNS = `
     FROM ROWS FROM (json_to_recordset(runs.entries) AS (
       "stripId" uuid, "outletIndex" integer, state text, result text, "cmdId" text
     )) WITH ORDINALITY
-    WHERE (SELECT true FROM strips WHERE id = "stripId")
+    WHERE "stripId" = ANY (ARRAY(SELECT id FROM strips WHERE user_id = runs.user_id))
   ) AS entries`;
 
 function formatKey({ userId, id }: RunKey): string {

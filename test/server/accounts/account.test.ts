@@ -5,9 +5,9 @@ import {
   pairStrip,
   registerAccount,
   requireSuccess,
-  startSuiteServer,
   type TestAccount,
 } from "../../support/index.ts";
+import { startSuiteServer } from "../../support/suite.ts";
 import { startSecondSession } from "./second-session.ts";
 
 const server = await startSuiteServer();

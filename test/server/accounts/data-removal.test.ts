@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { pairStrip, registerAccount, requireSuccess, startSuiteServer, type TestAccount } from "../../support/index.ts";
+import { pairStrip, registerAccount, requireSuccess, type TestAccount } from "../../support/index.ts";
+import { startSuiteServer } from "../../support/suite.ts";
 
 const TABLES_WITHOUT_OWNER = ["deleted_strips", "migrations", "sign_in_nonces", "socket_io_attachments"];
 

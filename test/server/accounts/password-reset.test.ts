@@ -1,12 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
-import {
-  connectPhone,
-  createApiClient,
-  registerAccount,
-  startSuiteServer,
-  startTestServer,
-} from "../../support/index.ts";
+import { connectPhone, createApiClient, registerAccount, startTestServer } from "../../support/index.ts";
+import { startSuiteServer } from "../../support/suite.ts";
 import { waitForResetCode } from "../../support/reset-code.ts";
 
 const server = await startSuiteServer();

@@ -2,13 +2,8 @@ import { randomUUID } from "node:crypto";
 import type { PlatformProvider } from "@qabas/contract";
 import { createLocalTokenIssuer } from "@qabas/dev/accounts/local-token-issuer.ts";
 import { describe, expect, test } from "vitest";
-import {
-  createApiClient,
-  registerAccount,
-  requireSuccess,
-  startSuiteServer,
-  startTestServer,
-} from "../../support/index.ts";
+import { createApiClient, registerAccount, requireSuccess, startTestServer } from "../../support/index.ts";
+import { startSuiteServer } from "../../support/suite.ts";
 
 const server = await startSuiteServer();
 const anonymous = createApiClient(server);

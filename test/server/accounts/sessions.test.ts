@@ -1,6 +1,7 @@
 import { DAY_MS } from "@qabas/contract";
 import { describe, expect, test } from "vitest";
-import { bindAccount, connectPhone, registerAccount, startSuiteServer, startTestServer } from "../../support/index.ts";
+import { bindAccount, connectPhone, registerAccount, startTestServer } from "../../support/index.ts";
+import { startSuiteServer } from "../../support/suite.ts";
 import { startSecondSession } from "./second-session.ts";
 
 const server = await startSuiteServer();

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
-import { createApiClient, registerAccount, startSuiteServer } from "../../support/index.ts";
+import { createApiClient, registerAccount } from "../../support/index.ts";
+import { startSuiteServer } from "../../support/suite.ts";
 
 // Behind a trusted proxy, a test can state each request's IP address.
 const server = await startSuiteServer({ environment: { TRUST_PROXY: "true", GATEWAY_URL: "mqtt://127.0.0.1" } });

@@ -1,7 +1,8 @@
 import { expect, onTestFinished, test, vi } from "vitest";
 import { createTokenAuthenticator } from "../../../server/src/accounts/token-authenticator.ts";
 import { createDatabasePools } from "../../../server/src/db/database.ts";
-import { registerAccount, startSuiteServer, TestClock } from "../../support/index.ts";
+import { registerAccount, TestClock } from "../../support/index.ts";
+import { startSuiteServer } from "../../support/suite.ts";
 
 const server = await startSuiteServer();
 

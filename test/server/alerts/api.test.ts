@@ -1,7 +1,8 @@
 import { MINUTE_MS, type AlertRule, type Notification, type Page } from "@qabas/contract";
 import { describe, expect, test } from "vitest";
 import { insertNotifications, setUpAlertAccount } from "../../support/alerts.ts";
-import { connectPhone, pairStrip, registerAccount, startSuiteServer } from "../../support/index.ts";
+import { connectPhone, pairStrip, registerAccount } from "../../support/index.ts";
+import { startSuiteServer } from "../../support/suite.ts";
 
 const server = await startSuiteServer();
 

@@ -2,14 +2,8 @@ import { MINUTE_MS } from "@qabas/contract";
 import { queryDatabase, replaceDatabaseName } from "@qabas/dev/database.ts";
 import { describe, expect, test } from "vitest";
 import { setUpAlertAccount } from "../../support/alerts.ts";
-import {
-  connectPhone,
-  pairStrip,
-  startSuiteServer,
-  TestClock,
-  waitUntil,
-  type PairedStrip,
-} from "../../support/index.ts";
+import { connectPhone, pairStrip, TestClock, waitUntil, type PairedStrip } from "../../support/index.ts";
+import { startSuiteServer } from "../../support/suite.ts";
 
 // Silent, because the database outage makes every job log an error.
 const server = await startSuiteServer({ environment: { CLUSTER: "true", LOG_LEVEL: "silent" } });

@@ -1,7 +1,8 @@
 import { MINUTE_MS } from "@qabas/contract";
 import { describe, expect, test } from "vitest";
 import { setUpAlertAccount } from "../../support/alerts.ts";
-import { bindAccount, pairStrip, startSuiteServer, waitUntil, type PairStripOptions } from "../../support/index.ts";
+import { bindAccount, pairStrip, waitUntil, type PairStripOptions } from "../../support/index.ts";
+import { startSuiteServer } from "../../support/suite.ts";
 
 const server = await startSuiteServer({ environment: { CLUSTER: "true" } });
 

@@ -1,7 +1,8 @@
 import { MINUTE_MS } from "@qabas/contract";
 import { describe, expect, test } from "vitest";
 import { setUpAlertAccount } from "../../support/alerts.ts";
-import { connectPhone, pairStrip, requireSuccess, startSuiteServer, waitUntil } from "../../support/index.ts";
+import { connectPhone, pairStrip, requireSuccess, waitUntil } from "../../support/index.ts";
+import { startSuiteServer } from "../../support/suite.ts";
 import { DAILY_SCHEDULE } from "../../support/schedules.ts";
 
 const server = await startSuiteServer();
@@ -62,7 +63,7 @@ describe("the outlet change alert", () => {
 });
 
 describe("a protected outlet that comes back off after a power cut", () => {
-  const body = "عاد اتصال المشترك «المحل»، لكنّ المنفذ «الثلاجة» مطفأ. لن يُعاد التشغيل تلقائيًا.";
+  const body = "عاد اتصال المشترك «المحل»، لكنّ المنفذ «الثلاجة» مطفأ. لن يُعاد تشغيله تلقائيًا.";
 
   test("raises one alert that names it, and nothing is switched", async () => {
     const { strip, waitForAlerts, listAlerts, listPushes } = await setUpStrip();
