@@ -74,5 +74,6 @@ export const stripsSql = `
     strip_id uuid REFERENCES strips ON DELETE CASCADE
   );
   CREATE INDEX ON pairings (user_id);
-  CREATE INDEX ON pairings (strip_id);
+  -- Partial, or the planner would find a login by scanning every unclaimed pairing through it.
+  CREATE INDEX ON pairings (strip_id) WHERE strip_id IS NOT NULL;
 `;
