@@ -15,12 +15,12 @@ interface RuleStreak extends ConsumptionStreak {
   lastWatts: number;
 }
 
-// The join drops a strip that was deleted after its reading.
+// The join drops a strip that was deleted after its reading, or is being deleted.
 const UPSERT_STREAKS_SQL = `
   INSERT INTO consumption_streaks (strip_id, threshold_w, started_at, last_reading_at)
   SELECT streaks.* FROM json_to_recordset($1)
     AS streaks("stripId" uuid, "thresholdW" double precision, "startedAt" timestamptz, "lastReadingAt" timestamptz)
-  JOIN strips ON strips.id = streaks."stripId"
+  JOIN strips ON strips.id = streaks."stripId" FOR KEY SHARE OF strips SKIP LOCKED
   ON CONFLICT (strip_id) DO UPDATE
   SET threshold_w = excluded.threshold_w, started_at = excluded.started_at, last_reading_at = excluded.last_reading_at`;
 
