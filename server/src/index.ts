@@ -4,4 +4,5 @@ export { createRelayPushSender, type PushDelivery, type PushSender } from "./ale
 export { systemClock, type Clock } from "./clock.ts";
 export { createServer, type RunningServer, type ServerDependencies } from "./create-server.ts";
 export { createWebHandler } from "./http/web-handler.ts";
+export { createLogger } from "./logger.ts";
 export { parseSettings, StartupError, type Settings } from "./settings.ts";

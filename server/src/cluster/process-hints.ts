@@ -21,7 +21,7 @@ export class ProcessHints {
 
   constructor(
     private readonly io: Server,
-    private readonly isCluster: boolean,
+    readonly isCluster: boolean,
   ) {}
 
   broadcast<Name extends keyof Hints>(name: Name, value: Hints[Name]): void {

@@ -5,9 +5,11 @@ import { getRoomName, type LiveServer } from "./live-server.ts";
 
 const ANNOUNCE_INTERVAL_MS = 10_000;
 
-/** Returns a test for whether a user has a phone connected to any process. */
+/** Returns a test for whether a user may have a phone connected to any process. */
 export function trackWatchers(io: LiveServer, hints: ProcessHints, jobs: JobScheduler): (userId: string) => boolean {
   const announcedUserIds = new LRUCache<string, true>({ ttl: 3 * ANNOUNCE_INTERVAL_MS, ttlAutopurge: true });
+  // Until every other process has announced once, any user may be watching there.
+  const fullyAnnouncedAt = hints.isCluster ? performance.now() + 2 * ANNOUNCE_INTERVAL_MS : 0;
 
   hints.addListener("usersWatching", (userIds) => {
     for (const userId of userIds) announcedUserIds.set(userId, true);
@@ -18,5 +20,8 @@ export function trackWatchers(io: LiveServer, hints: ProcessHints, jobs: JobSche
     if (userIds.size > 0) hints.broadcast("usersWatching", [...userIds]);
   });
 
-  return (userId) => io.sockets.adapter.rooms.has(getRoomName("user", userId)) || announcedUserIds.has(userId);
+  return (userId) =>
+    io.sockets.adapter.rooms.has(getRoomName("user", userId)) ||
+    announcedUserIds.has(userId) ||
+    performance.now() < fullyAnnouncedAt;
 }
