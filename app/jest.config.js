@@ -20,9 +20,10 @@ function createProject(platform) {
     displayName: platform,
     // `*.test.ts` files belong to vitest.
     testMatch: ["<rootDir>/{src,test}/**/*.test.tsx"],
+    // Metro compiles `import()` itself; Jest needs the plugin.
     transform: {
-      "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"], caller }],
-      "\\.mjs$": ["babel-jest", { presets: ["babel-preset-expo"], caller }],
+      "\\.[jt]sx?$": ["babel-jest", { plugins: ["@babel/plugin-transform-dynamic-import"], caller }],
+      "\\.mjs$": ["babel-jest", { caller }],
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,

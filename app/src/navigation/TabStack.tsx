@@ -8,16 +8,26 @@ import { ChangePasswordScreen } from "../screens/account/ChangePasswordScreen";
 import { DeleteAccountScreen } from "../screens/account/DeleteAccountScreen";
 import { DisplayNameScreen } from "../screens/account/DisplayNameScreen";
 import { StripAlertsScreen } from "../screens/alerts/StripAlertsScreen";
-import { ConsumptionScreen } from "../screens/consumption/ConsumptionScreen";
 import { LocationsScreen } from "../screens/locations/LocationsScreen";
-import { AddStripScreen } from "../screens/pairing/AddStripScreen";
 import { RunHistoryScreen } from "../screens/runs/RunHistoryScreen";
 import { SchedulesScreen } from "../screens/schedules/SchedulesScreen";
 import { ActivityScreen } from "../screens/strip/ActivityScreen";
 import { StripDetailScreen } from "../screens/strip/StripDetailScreen";
+import { t } from "../text/i18n";
+import { createLazyScreen } from "./create-lazy-screen";
 import type { TabName, TabStackParamList } from "./routes";
 
 const Stack = createNativeStackNavigator<TabStackParamList>();
+
+// These two bring the camera and chart libraries.
+const AddStripScreen = createLazyScreen(
+  t("pairing.title"),
+  async () => (await import("../screens/pairing/AddStripScreen")).AddStripScreen,
+);
+const ConsumptionScreen = createLazyScreen(
+  t("energy.title"),
+  async () => (await import("../screens/consumption/ConsumptionScreen")).ConsumptionScreen,
+);
 
 /** A tab's root screen, and every screen that can open above it. */
 export function TabStack({ name, root }: { name: TabName; root: ComponentType }): ReactElement {

@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, without which i18next picks one plural form for every count.
-import "intl-pluralrules";
+import "./plural-rules";
 import { use as addPlugin } from "i18next";
 import { initReactI18next } from "react-i18next";
 import { account } from "./ar/account";

@@ -1,10 +1,10 @@
-import { AlertDialog, AlertDialogContent } from "@gluestack-ui/themed";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { Button } from "./Button";
 import { ButtonRow } from "./ButtonRow";
 import { answerConfirmation, useConfirmStore } from "./confirm";
+import { AlertDialog, AlertDialogContent } from "./gluestack";
 import { Text } from "./Text";
 import { colors, radii, spacing } from "./theme";
 
