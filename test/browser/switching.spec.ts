@@ -1,6 +1,6 @@
 import { TIMINGS } from "@qabas/contract";
 import { pairStrip } from "../support/index.ts";
-import { expect, getActiveScreen, test } from "./support/fixtures.ts";
+import { expect, getActiveScreen, openTab, test } from "./support/fixtures.ts";
 import { proxySocket, SNAPSHOT_PACKET } from "./support/socket-proxy.ts";
 import {
   getOutletRow,
@@ -216,4 +216,19 @@ test("a Latin name and a reading keep their order in right-to-left text", async 
   expect(await toast.evaluate(sortByPosition, ["رفض", "TV", "2"])).toEqual(["TV", "2", "رفض"]);
   const subtitle = getActiveScreen(page).getByText("متصل");
   expect(await subtitle.evaluate(sortByPosition, ["متصل", "12.4", "W"])).toEqual(["12.4", "W", "متصل"]);
+});
+
+test("a favourite shows its spinner before the frame after the tap", async ({ page, account, signIn }) => {
+  const { device } = await pairNamedStrip(account, {}, [{ name: "المصباح", favourite: true }]);
+  device.setFaults({ dropAcks: true });
+  await signIn();
+  await openTab(page, "Favourites");
+  await expect(getToggle(page, "المصباح")).toBeEnabled();
+
+  const hasSpinner = await getToggle(page, "المصباح").evaluate(async (tile: HTMLElement) => {
+    tile.click();
+    await new Promise(requestAnimationFrame);
+    return tile.querySelector("[role=progressbar]") !== null;
+  });
+  expect(hasSpinner).toBe(true);
 });
