@@ -16,7 +16,6 @@ import { restoreSession, useSessionStore } from "./state/session-store";
 import { startSync } from "./state/sync";
 import { AppFrame } from "./ui/AppFrame";
 import { answerConfirmation } from "./ui/confirm";
-import { ConnectionBanner } from "./ui/ConnectionBanner";
 import { colors, fonts } from "./ui/theme";
 import { dismissAllToasts } from "./ui/toast";
 
@@ -63,7 +62,6 @@ function SignedInApp(): ReactElement {
   useEffect(() => dismissOverlays, []);
   return (
     <>
-      <ConnectionBanner />
       <Tabs />
       <OutletEditSheet />
       <RunResultSheet />

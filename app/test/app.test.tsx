@@ -1,7 +1,13 @@
-import { pressControl, renderSignedInApp, renderSignedOutApp, runAndSettle, typeText } from "./support/render-app";
-import { StackActions } from "@react-navigation/native";
+import {
+  openScreen,
+  pressControl,
+  renderSignedInApp,
+  renderSignedOutApp,
+  runAndSettle,
+  typeText,
+} from "./support/render-app";
 import { screen, within } from "@testing-library/react-native";
-import { AccessibilityInfo, DeviceEventEmitter, Platform } from "react-native";
+import { AccessibilityInfo, DeviceEventEmitter, Dimensions, Platform } from "react-native";
 import { navigationRef, type SharedParamList, type TabName } from "../src/navigation/routes";
 import { t } from "../src/text/i18n";
 import { requests } from "./support/fake-api";
@@ -12,11 +18,6 @@ const stripId = strip.id;
 
 function expectText(text: string) {
   expect(screen.getAllByText(text, { exact: false })[0]).toBeOnTheScreen();
-}
-
-async function openScreen(name: string, params?: object) {
-  await renderSignedInApp();
-  await runAndSettle(() => navigationRef.dispatch(StackActions.push(name, params)));
 }
 
 describe("signed out", () => {
@@ -54,6 +55,18 @@ describe("tabs", () => {
     await pressControl("tab", new RegExp(t(`common.tabs.${name as TabName}`)));
     expectText(expectedText);
   });
+
+  test.each(["Favourites", "Modes"] as const)(
+    "%s shows its content in the single column of large text",
+    async (name) => {
+      const window = Dimensions.get("window");
+      await renderSignedInApp();
+      await runAndSettle(() => Dimensions.set({ window: { ...window, width: 360, fontScale: 1.5 } }));
+      await pressControl("tab", t(`common.tabs.${name}`));
+      expectText(expectedTexts[name]);
+      await runAndSettle(() => Dimensions.set({ window }));
+    },
+  );
 });
 
 describe("screens", () => {

@@ -1,13 +1,12 @@
 import { AxeBuilder } from "@axe-core/playwright";
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import type { Location } from "@qabas/contract";
 import { pairStrip, requireSuccess } from "../support/index.ts";
+import { getButton, getField } from "./support/account-flows.ts";
 import { expect, getActiveScreen, openTab, test } from "./support/fixtures.ts";
+import { openAddStrip, submitSerial, submitWifi } from "./support/pairing-flows.ts";
 
-/** Waits until `title` is the open screen or sheet and has loaded, then runs axe. */
-async function expectAccessible(page: Page, title: string | RegExp) {
-  await expect(page.getByRole("heading", { name: title, level: 1 })).toBeInViewport();
-  await expect(page.getByRole("progressbar")).toHaveCount(0);
+async function expectNoSeriousViolation(page: Page, description: string) {
   // Legacy mode runs in the page itself, instead of opening a second one for each scan.
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ["violations"] })
@@ -16,7 +15,20 @@ async function expectAccessible(page: Page, title: string | RegExp) {
   const problems = violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-  expect.soft(problems, `serious violations on ${title}`).toEqual([]);
+  expect.soft(problems, `serious violations on ${description}`).toEqual([]);
+}
+
+/** Waits until `title` is the open screen or sheet and has loaded, then runs axe. */
+async function expectAccessible(page: Page, title: string | RegExp) {
+  await expect(page.getByRole("heading", { name: title, level: 1 })).toBeInViewport();
+  await expect(page.getByRole("progressbar")).toHaveCount(0);
+  await expectNoSeriousViolation(page, String(title));
+}
+
+/** For the steps of one screen, which share its title. `element` belongs to this step alone. */
+async function expectAccessibleStep(page: Page, element: Locator) {
+  await expect(element).toBeVisible();
+  await expectNoSeriousViolation(page, `the step with ${element}`);
 }
 
 async function pressButton(page: Page, name: string | RegExp) {
@@ -39,7 +51,35 @@ test("axe finds nothing serious on the sign-in screens", async ({ page }) => {
   await page.goto("/");
   await expectAccessible(page, "قبس");
   await visitScreen(page, "إنشاء حساب", /حساب/);
-  await visitScreen(page, "نسيت", "كلمة المرور");
+  await pressButton(page, "نسيت");
+  await expectAccessible(page, "كلمة المرور");
+  await getField(page, "البريد الإلكتروني").fill("unregistered@qabas.test");
+  await pressButton(page, "إرسال الرمز");
+  await expectAccessibleStep(page, getField(page, "الرمز"));
+});
+
+test("axe finds nothing serious on the steps of Add Strip", async ({ page, server, signIn }) => {
+  const device = server.addStrip();
+  device.setFaults({ loseWifi: true });
+  await page.clock.install();
+  await signIn();
+  await openAddStrip(page);
+  await expectAccessible(page, "إضافة مشترك كهربائي");
+  await pressButton(page, "Tasmota");
+  await expectAccessibleStep(page, page.getByRole("heading", { name: "جهّز المشترك" }));
+  await pressButton(page, "من قبل");
+  await expectAccessibleStep(page, getButton(page, "نسخ أمر الإعداد"));
+  await pressButton(page, "رجوع");
+
+  await submitSerial(page, device.serial);
+  await expectAccessibleStep(page, getField(page, "اسم شبكة الواي فاي"));
+  await submitWifi(page);
+  await expectAccessibleStep(page, page.getByRole("timer"));
+  await page.clock.fastForward(90_000);
+  await expectAccessibleStep(page, getButton(page, "مواصلة الانتظار"));
+  device.setFaults({ loseWifi: false });
+  await pressButton(page, "مواصلة الانتظار");
+  await expectAccessibleStep(page, getField(page, "اسم المشترك"));
 });
 
 test.describe("signed in", () => {
@@ -63,11 +103,14 @@ test.describe("signed in", () => {
 
   test("axe finds nothing serious on Home and a strip's screens", async ({ page }) => {
     await expectAccessible(page, "الرئيسية");
-    await visitScreen(page, "إضافة مشترك كهربائي");
     await pressButton(page, "ركن التلفاز");
     await expectAccessible(page, "ركن التلفاز");
     await visitSheet(page, "المصباح", "تعديل المنفذ");
-    for (const name of ["تعديل المشترك", "الاستهلاك", "التنبيهات", "السجل"]) await visitScreen(page, name);
+    await pressButton(page, "تعديل المشترك");
+    await expectAccessible(page, "تعديل المشترك");
+    await visitSheet(page, "المنطقة الزمنية");
+    await pressButton(page, "رجوع");
+    for (const name of ["الاستهلاك", "التنبيهات", "السجل"]) await visitScreen(page, name);
     await pressButton(page, "الجداول");
     await expectAccessible(page, "الجداول");
     await visitScreen(page, "07:00", "الجدول");

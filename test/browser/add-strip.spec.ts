@@ -98,7 +98,7 @@ test("a strip is added with the gateway settings that the app shows, typed in 5 
   await signIn();
   await openAddStrip(page);
   await getButton(page, "مشترك من نوع Tasmota").click();
-  await getButton(page, "المشترك متصل بالواي فاي من قبل").click();
+  await getButton(page, "المشترك متصل بالواي فاي من قبل؟").click();
 
   const screen = getActiveScreen(page);
   const readField = (name: string) =>

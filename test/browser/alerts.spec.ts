@@ -112,7 +112,7 @@ test("with notifications denied, alerts reach the history and Settings says how 
   await openTab(page, "Settings");
   await expect(screen.getByText("الإشعارات محظورة")).toBeVisible();
   await expect(screen.getByText("لتفعيلها: اضغط الرمز المجاور لعنوان الصفحة")).toBeVisible();
-  await expect(screen.getByText("لا تصل الإشعارات والتطبيق مغلق")).toBeVisible();
+  await expect(screen.getByText("لا تصل الإشعارات بعد إغلاق التطبيق")).toBeVisible();
   expect(await listNotifications()).toEqual([]);
 });
 
@@ -185,7 +185,7 @@ test("opening an alert marks it read, and marking all read covers every page", a
   await expect(badge).toHaveText("34");
 
   await screen.getByRole("button", { name: "رجوع" }).click();
-  await screen.getByRole("button", { name: "تعليم الكل كمقروء" }).click();
+  await screen.getByRole("button", { name: "تحديد الكل كمقروء" }).click();
   await expect(badge).toHaveCount(0);
   await expect(async () => {
     await screen.getByTestId("notification").last().scrollIntoViewIfNeeded();

@@ -3,7 +3,7 @@ import { pairStrip, requireSuccess } from "../support/index.ts";
 import { getButton, getField } from "./support/account-flows.ts";
 import { expect, getActiveScreen, openTab, test } from "./support/fixtures.ts";
 
-function getChoice(page: Page, rowName: string, choice: "تشغيل" | "إطفاء" | "ترك") {
+function getChoice(page: Page, rowName: string, choice: "تشغيل" | "إطفاء" | "كما هو") {
   return getActiveScreen(page).getByRole("radiogroup", { name: rowName }).getByRole("radio", { name: choice });
 }
 
@@ -50,7 +50,7 @@ test("a mode is built by location, strip and outlet", async ({ page, account, si
 
   await getChoice(page, "المحل", "إطفاء").click();
   await expect(screen).toContainText("سيتخطى الوضع إطفاء منفذ محمي واحد");
-  await getChoice(page, "الثلاجة", "ترك").click();
+  await getChoice(page, "الثلاجة", "كما هو").click();
   await getChoice(page, "اللافتة", "تشغيل").click();
   await getButton(page, "حفظ").click();
 

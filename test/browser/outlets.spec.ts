@@ -68,7 +68,7 @@ test("Activity says why each outlet changed, live and across pages", async ({ pa
   await openStrip(page);
   await getActiveScreen(page).getByRole("button", { name: "السجل" }).click();
   const rows = getActiveScreen(page).getByTestId("activity-row");
-  await expect(rows.first()).toContainText(/من التطبيق.*تأكّد خلال/);
+  await expect(rows.first()).toContainText(/من التطبيق.*تم التأكيد خلال/);
 
   strip.device.pressButton(1);
   await expect(rows.first()).toContainText(/إطفاء المنفذ.*من المشترك نفسه/);

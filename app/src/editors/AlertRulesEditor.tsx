@@ -10,7 +10,6 @@ import { ErrorState } from "../ui/ErrorState";
 import { Screen } from "../ui/Screen";
 import { Shimmer } from "../ui/Shimmer";
 import { RulesForm } from "./alert-rules/RulesForm";
-import { StripRuleLinks } from "./alert-rules/StripRuleLinks";
 
 /** Edits one strip's own rules, or the account's without `stripId`. */
 export function AlertRulesEditor(): ReactElement {
@@ -21,22 +20,11 @@ export function AlertRulesEditor(): ReactElement {
   const strip = strips?.find(({ id }) => id === stripId);
   if (stripId && !strip) return <MissingStripScreen />;
 
-  function renderContent(): ReactElement {
-    if (!rules && error) return <ErrorState message={describeError(error)} onRetry={reload} />;
-    if (!rules || !strips) return <Shimmer />;
-    if (strip) return <RulesForm rules={rules} stripId={strip.id} strips={[strip]} />;
-    return (
-      <>
-        <RulesForm rules={rules} strips={strips} />
-        <StripRuleLinks rules={rules} strips={strips} />
-      </>
-    );
-  }
-
   const subtitle = strip ? isolateName(strip.name) : t("alerts.rules.accountScope");
+  const header = { title: t("alerts.rules.title"), subtitle };
+  if (rules && strips)
+    return <RulesForm rules={rules} stripId={stripId} strips={strip ? [strip] : strips} header={header} />;
   return (
-    <Screen title={t("alerts.rules.title")} subtitle={subtitle}>
-      {renderContent()}
-    </Screen>
+    <Screen {...header}>{error ? <ErrorState message={describeError(error)} onRetry={reload} /> : <Shimmer />}</Screen>
   );
 }

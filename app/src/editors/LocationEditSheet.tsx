@@ -30,8 +30,8 @@ function LocationForm({ location, stripCount = 0, onClose, children }: LocationE
     defaultValues: { name: location?.name ?? "" },
     async onSave({ name }) {
       await (location ? renameLocation(location.id, name) : createLocation(name));
-      onClose();
     },
+    onSaved: onClose,
   });
   return (
     <form.AppForm>

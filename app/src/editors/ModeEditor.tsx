@@ -1,17 +1,18 @@
 import { isolateName, modeInputSchema, type ModeInput } from "@qabas/contract";
 import { useStore } from "@tanstack/react-form";
 import Plug from "lucide-react-native/icons/plug";
+import Plus from "lucide-react-native/icons/plus";
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, type FlatList } from "react-native";
 import * as z from "zod";
 import { useAppNavigation, useRouteParams } from "../navigation/routes";
+import { StripsPlaceholder } from "../screens/home/StripsPlaceholder";
 import { deleteMode, modesStore, saveMode } from "../state/modes-store";
 import { getStrip, useStripList } from "../state/strips-store";
 import { joinDetails } from "../text/format";
 import { EmptyState } from "../ui/EmptyState";
 import { Screen } from "../ui/Screen";
-import { Shimmer } from "../ui/Shimmer";
 import { useEditorForm } from "./components/use-editor-form";
 import { summarizeChoices } from "./mode/choice-summary";
 import { OutletPicker } from "./mode/OutletPicker";
@@ -31,10 +32,8 @@ export function ModeEditor(): ReactElement {
   const form = useEditorForm({
     schema: modeFormSchema,
     defaultValues: { name: mode?.name ?? "", entries: mode?.entries ?? [] },
-    async onSave(input) {
-      await saveMode(input, mode?.id);
-      navigation.goBack();
-    },
+    onSave: (input) => saveMode(input, mode?.id),
+    onSaved: navigation.goBack,
   });
 
   // The save button is always in view, and the name field with its error may be far above.
@@ -85,14 +84,14 @@ export function ModeEditor(): ReactElement {
         isScrollable={!hasStrips}
         footer={hasStrips && <form.SaveButton />}
       >
-        {strips === undefined && <Shimmer />}
+        {strips === undefined && <StripsPlaceholder shape="rows" />}
         {strips?.length === 0 && (
           <>
             <EmptyState
               icon={Plug}
               title={t("modes.editor.noStrips")}
               message={t("modes.editor.noStripsHint")}
-              action={{ label: t("pairing.title"), onPress: () => navigation.navigate("AddStrip") }}
+              action={{ label: t("pairing.title"), icon: Plus, onPress: () => navigation.navigate("AddStrip") }}
             />
             {deleteButton}
           </>

@@ -1,7 +1,7 @@
-import { isolateName, OUTLET_ICONS, outletInputSchema, type OutletIcon, type OutletPatch } from "@qabas/contract";
+import { isolateName, OUTLET_ICONS, outletInputSchema, type OutletIcon } from "@qabas/contract";
 import Shield from "lucide-react-native/icons/shield";
 import Star from "lucide-react-native/icons/star";
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { closeOutletEditor, useOutletEditorStore, type OutletAddress } from "../state/outlet-editor-store";
 import { editOutlet } from "../state/strip-actions";
@@ -9,6 +9,8 @@ import { useStripDetails, type OutletDetails } from "../state/strips-store";
 import { joinDetails } from "../text/format";
 import { outletIcons } from "../ui/icons";
 import { Sheet } from "../ui/Sheet";
+import { showToast } from "../ui/toast";
+import { saveChangedFields } from "./components/changed-fields";
 import { useEditorForm } from "./components/use-editor-form";
 import { QuickTimer } from "./QuickTimer";
 
@@ -24,6 +26,14 @@ function OpenSheet({ stripId, outletIndex }: OutletAddress): ReactElement | null
   const { t } = useTranslation();
   const strip = useStripDetails(stripId);
   const outlet = strip?.outlets[outletIndex];
+  const isDeleted = outlet === undefined;
+
+  useEffect(() => {
+    if (!isDeleted) return;
+    closeOutletEditor();
+    showToast({ message: t("strip.missing.toast") });
+  }, [isDeleted, t]);
+
   if (!strip || !outlet) return null;
   return (
     <Sheet
@@ -48,14 +58,9 @@ function OutletForm({ outlet }: { outlet: OutletDetails }): ReactElement {
   const form = useEditorForm({
     schema: outletInputSchema,
     defaultValues,
-    async onSave(values) {
-      // Only the edited fields are sent, so a rename cannot undo protection set on another phone meanwhile.
-      const changes = Object.entries(values).filter(
-        ([key, value]) => value !== defaultValues[key as keyof OutletPatch],
-      );
-      if (changes.length > 0) await editOutlet(outlet.stripId, outlet.index, Object.fromEntries(changes));
-      closeOutletEditor();
-    },
+    onSave: (values) =>
+      saveChangedFields(values, defaultValues, (patch) => editOutlet(outlet.stripId, outlet.index, patch)),
+    onSaved: closeOutletEditor,
   });
 
   // Never overrides the owner's own choice, and never removes protection that was saved.

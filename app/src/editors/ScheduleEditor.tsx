@@ -1,5 +1,4 @@
 import { isolateName, scheduleInputSchema, WEEKDAYS, type Schedule, type ScheduleInput } from "@qabas/contract";
-import { useStore, type AnyFormState } from "@tanstack/react-form";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppNavigation, useRouteParams } from "../navigation/routes";
@@ -10,10 +9,8 @@ import { useStripDetails, type StripDetails } from "../state/strips-store";
 import { describeSchedule } from "../text/schedule-text";
 import { Screen } from "../ui/Screen";
 import { Shimmer } from "../ui/Shimmer";
-import { Text } from "../ui/Text";
-import { colors } from "../ui/theme";
+import { saveChangedFields } from "./components/changed-fields";
 import { FieldFrame } from "./components/FieldFrame";
-import { useFormContext } from "./components/form-context";
 import { useEditorForm } from "./components/use-editor-form";
 import { ACTION_CHOICES, getOutletChoices, WEEKDAY_CHOICES } from "./schedule/choices";
 import { ProtectedOutletsNotice } from "./schedule/ProtectedOutletsNotice";
@@ -49,13 +46,15 @@ export function ScheduleEditor(): ReactElement {
 function ScheduleForm({ strip, schedule }: { strip: StripDetails; schedule: Schedule | undefined }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const defaultValues = schedule ? scheduleInputSchema.parse(schedule) : NEW_SCHEDULE;
   const form = useEditorForm({
     schema: scheduleInputSchema,
-    defaultValues: schedule ? scheduleInputSchema.parse(schedule) : NEW_SCHEDULE,
-    async onSave(input) {
-      await (schedule ? editSchedule(schedule, input) : createSchedule(strip.id, input));
-      navigation.goBack();
-    },
+    defaultValues,
+    onSave: (input) =>
+      schedule
+        ? saveChangedFields(input, defaultValues, (patch) => editSchedule(schedule, patch))
+        : createSchedule(strip.id, input),
+    onSaved: navigation.goBack,
     describeFailure: (error) => ({ message: describeSaveFailure(error, strip) }),
   });
 
@@ -65,12 +64,7 @@ function ScheduleForm({ strip, schedule }: { strip: StripDetails; schedule: Sche
       <Screen
         title={t(schedule ? "schedules.editor.editTitle" : "schedules.editor.newTitle")}
         subtitle={isolateName(strip.name)}
-        footer={
-          <>
-            <FirstFieldError />
-            <form.SaveButton />
-          </>
-        }
+        footer={<form.SaveFooter />}
       >
         <TimeZoneNotice strip={strip} />
         <form.AppField name="time">
@@ -116,19 +110,5 @@ function ScheduleForm({ strip, schedule }: { strip: StripDetails; schedule: Sche
         )}
       </Screen>
     </form.AppForm>
-  );
-}
-
-/** Says why a save was blocked, since the field at fault may be scrolled out of view. The field itself announces it. */
-function FirstFieldError(): ReactElement | null {
-  const error: string | undefined = useStore(
-    useFormContext().store,
-    (state: AnyFormState) => Object.values(state.fieldMeta).flatMap((meta) => meta?.errors ?? [])[0],
-  );
-  if (error === undefined) return null;
-  return (
-    <Text aria-hidden variant="caption" color={colors.error} isCentered>
-      {error}
-    </Text>
   );
 }

@@ -1,19 +1,19 @@
 import { isolateName, stripInputSchema } from "@qabas/contract";
-import LockOpen from "lucide-react-native/icons/lock-open";
 import Wifi from "lucide-react-native/icons/wifi";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type * as z from "zod";
 import { useAppNavigation, useRouteParams } from "../navigation/routes";
-import { isServerEncrypted } from "../state/connection";
+import { MissingStripScreen } from "../screens/strip/MissingStripScreen";
+import { UnencryptedNotice } from "../screens/strip/UnencryptedNotice";
 import { locationChoiceSchema, resolveLocationId } from "../state/location-choice";
 import { deleteStrip, editStrip } from "../state/strip-actions";
 import { useStripDetails, type StripDetails } from "../state/strips-store";
 import { ListRow } from "../ui/ListRow";
-import { Notice } from "../ui/Notice";
 import { Screen } from "../ui/Screen";
 import { SectionHeading } from "../ui/SectionHeading";
 import { showToast } from "../ui/toast";
+import { saveChangedFields } from "./components/changed-fields";
 import { useEditorForm } from "./components/use-editor-form";
 import { DetailList } from "./strip/DetailList";
 import { LocationField } from "./strip/LocationField";
@@ -22,71 +22,72 @@ import { TimeZoneField } from "./strip/TimeZoneField";
 const stripFormSchema = stripInputSchema.omit({ locationId: true }).extend({ location: locationChoiceSchema });
 
 export function StripEditor(): ReactElement {
-  const { t } = useTranslation();
   const currentStrip = useStripDetails(useRouteParams<"StripEditor">().stripId);
-  // Keeps the form on screen between a delete and the end of the closing transition.
-  const [openedStrip] = useState(currentStrip);
-  const strip = currentStrip ?? openedStrip;
-  return <Screen title={t("stripEditor.title")}>{strip && <StripForm strip={strip} />}</Screen>;
+  // Keeps the form on screen from this phone's own delete to the end of the closing transition.
+  const [deletedStrip, setDeletedStrip] = useState<StripDetails>();
+  const strip = currentStrip ?? deletedStrip;
+  return strip ? <StripForm strip={strip} onDeleteStart={() => setDeletedStrip(strip)} /> : <MissingStripScreen />;
 }
 
-function StripForm({ strip }: { strip: StripDetails }): ReactElement {
+function StripForm({ strip, onDeleteStart }: { strip: StripDetails; onDeleteStart: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const [initialStrip] = useState(strip);
   const defaultValues: z.infer<typeof stripFormSchema> = {
-    name: strip.name,
-    location: { kind: "existing", id: strip.locationId },
-    timeZone: strip.timeZone,
+    name: initialStrip.name,
+    location: { kind: "existing", id: initialStrip.locationId },
+    timeZone: initialStrip.timeZone,
   };
   const form = useEditorForm({
     schema: stripFormSchema,
     defaultValues,
     async onSave({ location, ...fields }) {
-      await editStrip(strip.id, { ...fields, locationId: await resolveLocationId(location) });
-      navigation.goBack();
+      const values = { ...fields, locationId: await resolveLocationId(location) };
+      await saveChangedFields(values, initialStrip, (patch) => editStrip(strip.id, patch));
     },
+    onSaved: navigation.goBack,
   });
 
-  function closeDeletedStrip(): void {
+  async function removeStrip(): Promise<void> {
+    onDeleteStart();
+    await deleteStrip(strip.id);
     showToast({ kind: "success", message: t("stripEditor.deleted", { name: isolateName(strip.name) }) });
-    navigation.popToTop();
   }
 
   return (
     <form.AppForm>
       <form.DiscardGuard />
-      <form.AppField name="name">{(field) => <field.NameField label={t("stripEditor.name")} />}</form.AppField>
-      <form.AppField name="location">{() => <LocationField />}</form.AppField>
-      <form.AppField name="timeZone">
-        {() => <TimeZoneField savedOffsetMinutes={strip.utcOffsetMinutes} />}
-      </form.AppField>
-      <form.SaveButton />
-      <SectionHeading title={t("stripEditor.device")} />
-      {!strip.encrypted && isServerEncrypted() && (
-        <Notice kind="warning" icon={LockOpen} message={t("strip.unencrypted")} />
-      )}
-      <DetailList
-        details={[
-          { label: t("stripEditor.family"), value: t(`pairing.families.${strip.protocol}`) },
-          { label: t("stripEditor.serial"), value: strip.serial },
-          { label: t("stripEditor.firmware"), value: strip.firmware || t("stripEditor.unknownFirmware") },
-        ]}
-      />
-      <ListRow
-        title={t("pairing.changeWifiTitle")}
-        subtitle={t("stripEditor.changeWifiHint")}
-        icon={Wifi}
-        onPress={() => navigation.navigate("AddStrip", { stripId: strip.id })}
-      />
-      <form.DeleteButton
-        label={t("stripEditor.delete")}
-        confirmation={{
-          title: t("stripEditor.deleteTitle", { name: isolateName(strip.name) }),
-          message: t("stripEditor.deleteMessage"),
-        }}
-        onDelete={() => deleteStrip(strip.id)}
-        onDeleted={closeDeletedStrip}
-      />
+      <Screen title={t("stripEditor.title")} footer={<form.SaveFooter />}>
+        <form.AppField name="name">{(field) => <field.NameField label={t("stripEditor.name")} />}</form.AppField>
+        <form.AppField name="location">{() => <LocationField />}</form.AppField>
+        <form.AppField name="timeZone">
+          {() => <TimeZoneField savedOffsetMinutes={strip.utcOffsetMinutes} />}
+        </form.AppField>
+        <SectionHeading title={t("stripEditor.device")} />
+        <UnencryptedNotice strip={strip} />
+        <DetailList
+          details={[
+            { label: t("stripEditor.family"), value: t(`pairing.families.${strip.protocol}`) },
+            { label: t("stripEditor.serial"), value: strip.serial },
+            { label: t("stripEditor.firmware"), value: strip.firmware || t("stripEditor.unknownFirmware") },
+          ]}
+        />
+        <ListRow
+          title={t("pairing.changeWifiTitle")}
+          subtitle={t("stripEditor.changeWifiHint")}
+          icon={Wifi}
+          onPress={() => navigation.navigate("AddStrip", { stripId: strip.id })}
+        />
+        <form.DeleteButton
+          label={t("stripEditor.delete")}
+          confirmation={{
+            title: t("stripEditor.deleteTitle", { name: isolateName(strip.name) }),
+            message: t("stripEditor.deleteMessage"),
+          }}
+          onDelete={removeStrip}
+          onDeleted={navigation.popToTop}
+        />
+      </Screen>
     </form.AppForm>
   );
 }

@@ -1,6 +1,7 @@
 import type { Timer } from "@qabas/contract";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StripOfflineNotice } from "../screens/schedules/StripOfflineNotice";
 import type { StripDetails } from "../state/strips-store";
 import { Sheet } from "../ui/Sheet";
 import { ChoiceTiles } from "./components/ChoiceTiles";
@@ -19,6 +20,7 @@ export function TimerSheet({ strip, timers, onClose }: TimerSheetProps): ReactEl
   const hasActiveTimer = timers.some((timer) => timer.outletIndex === outletIndex && timer.status === "active");
   return (
     <Sheet title={t("schedules.timer.title")} onClose={onClose}>
+      <StripOfflineNotice stripId={strip.id} />
       <ChoiceTiles
         label={t("schedules.timer.outlet")}
         options={getOutletChoices(strip)}

@@ -12,7 +12,7 @@ import { useUnreadCount } from "../state/notifications-store";
 import { Badge } from "../ui/Badge";
 import type { IconComponent } from "../ui/icons";
 import { Text } from "../ui/Text";
-import { colors, fonts, radii, sizes, spacing, tones } from "../ui/theme";
+import { colors, fonts, MAXIMUM_BAR_FONT_SCALE, radii, sizes, spacing, tones } from "../ui/theme";
 import { TAB_NAMES, type TabName } from "./routes";
 
 const MAXIMUM_BADGE_COUNT = 99;
@@ -80,12 +80,12 @@ function TabButton({ name, isSelected, unreadCount, onPress }: TabButtonProps): 
       style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
     >
       {isSelected && <View style={styles.indicator} />}
-      <Icon color={isSelected ? colors.accent : colors.quiet} size={sizes.icon} />
+      <Icon color={isSelected ? colors.accent : colors.textSecondary} size={sizes.icon} />
       <Text
         variant="caption"
-        color={isSelected ? colors.bright : colors.quiet}
+        color={isSelected ? colors.bright : colors.textSecondary}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAXIMUM_BAR_FONT_SCALE}
         style={[styles.title, isSelected && styles.selectedTitle]}
       >
         {title}
@@ -94,6 +94,7 @@ function TabButton({ name, isSelected, unreadCount, onPress }: TabButtonProps): 
         <View style={styles.badge} testID="unread-badge">
           <Badge
             tone="danger"
+            maximumFontScale={MAXIMUM_BAR_FONT_SCALE}
             label={unreadCount > MAXIMUM_BADGE_COUNT ? `+${MAXIMUM_BADGE_COUNT}` : `${unreadCount}`}
           />
         </View>

@@ -1,13 +1,14 @@
 import { createMaterialTopTabNavigator } from "@react-navigation/material-top-tabs";
 import { getFocusedRouteNameFromRoute, useIsFocused } from "@react-navigation/native";
 import type { ComponentType, ReactElement } from "react";
-import { Platform } from "react-native";
 import { AlertsTab } from "../tabs/AlertsTab";
 import { FavouritesTab } from "../tabs/FavouritesTab";
 import { HomeTab } from "../tabs/HomeTab";
 import { ModesTab } from "../tabs/ModesTab";
 import { SettingsTab } from "../tabs/SettingsTab";
+import { ConnectionBanner } from "../ui/ConnectionBanner";
 import { Layer } from "../ui/Layer";
+import { hasNativePager, pagerStyle } from "./pager";
 import { TAB_NAMES, type TabName, type TabParamList } from "./routes";
 import { TabBar } from "./TabBar";
 import { TabStack } from "./TabStack";
@@ -22,14 +23,17 @@ const TAB_ROOTS: Record<TabName, ComponentType> = {
   Settings: SettingsTab,
 };
 
-// The browser's pager lands on the wrong tab in a right-to-left layout.
-const hasNativePager = Platform.OS !== "web";
-
 export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       tabBarPosition="bottom"
-      tabBar={(props) => <TabBar {...props} />}
+      style={pagerStyle}
+      tabBar={(props) => (
+        <>
+          <ConnectionBanner />
+          <TabBar {...props} />
+        </>
+      )}
       screenLayout={({ children }) => <TabLayer>{children}</TabLayer>}
       screenOptions={{ lazy: true, animationEnabled: false }}
     >

@@ -92,12 +92,12 @@ const runsSection = defineSection({
 });
 
 const homeSection = defineSection({
-  name: "foldedSections",
+  name: "collapsedSections",
   schema: z.array(z.string()),
   writeIntervalMs: WRITE_INTERVAL_MS,
   subscribe: useHomeStore.subscribe,
-  getValue: () => useHomeStore.getState().foldedSectionIds,
-  restore: (foldedSectionIds) => useHomeStore.setState({ foldedSectionIds }),
+  getValue: () => useHomeStore.getState().collapsedSectionIds,
+  restore: (collapsedSectionIds) => useHomeStore.setState({ collapsedSectionIds }),
 });
 
 const SECTIONS = [homeSection, locationsSection, modesSection, runsSection, stripsSection];
@@ -113,7 +113,7 @@ function getKey(userId: string, section: CacheSection<unknown>): string {
 
 async function readSection(userId: string, section: CacheSection<unknown>): Promise<unknown> {
   const json = await AsyncStorage.getItem(getKey(userId, section));
-  return json === null ? undefined : JSON.parse(json);
+  return json === null ? undefined : section.schema.parse(JSON.parse(json));
 }
 
 /** Reads the user's cache, and resolves to the function that puts it into the stores in one render. */

@@ -1,11 +1,11 @@
 import { create } from "zustand";
 
-export const useHomeStore = create<{ foldedSectionIds: string[] }>(() => ({ foldedSectionIds: [] }));
+export const useHomeStore = create<{ collapsedSectionIds: string[] }>(() => ({ collapsedSectionIds: [] }));
 
 export function toggleSection(sectionId: string): void {
-  useHomeStore.setState(({ foldedSectionIds }) => ({
-    foldedSectionIds: foldedSectionIds.includes(sectionId)
-      ? foldedSectionIds.filter((id) => id !== sectionId)
-      : [...foldedSectionIds, sectionId],
+  useHomeStore.setState(({ collapsedSectionIds }) => ({
+    collapsedSectionIds: collapsedSectionIds.includes(sectionId)
+      ? collapsedSectionIds.filter((id) => id !== sectionId)
+      : [...collapsedSectionIds, sectionId],
   }));
 }

@@ -1,4 +1,4 @@
-import type { Run } from "@qabas/contract";
+import { TIMINGS, type Run } from "@qabas/contract";
 import { getErrorCode, isTransientFailure } from "../api/api-error";
 import { runsApi } from "../api/runs";
 import { createCallerId } from "./caller-id";
@@ -9,7 +9,7 @@ import { createDeadline, getServerTimeMs } from "./server-time";
 
 type RunTarget = Pick<RunRequest, "kind" | "subjectId" | "name" | "retriedRunId">;
 
-interface RunSubject {
+export interface RunSubject {
   id: string;
   name: string;
 }
@@ -58,6 +58,13 @@ export function runStripAllOff(strip: RunSubject): void {
 
 export function runLocationAllOff(location: RunSubject): void {
   startRun({ kind: "locationAllOff", subjectId: location.id, name: location.name, retriedRunId: null });
+}
+
+/** A retry carries earlier acknowledgements over, so the server refuses it once they are stale. */
+export function canRetryRun(run: Run | RunRequest, nowMs: number): boolean {
+  const retriedRun = isStoredRun(run) ? run : useRunsStore.getState().runs.find(({ id }) => id === run.retriedRunId);
+  if (retriedRun) return nowMs < Date.parse(retriedRun.retryableUntil);
+  return nowMs < Date.parse(run.createdAt) + TIMINGS.runRetryWindowMs;
 }
 
 /** Sends the unconfirmed entries of a run again, or repeats a request that started none, under a new id. */

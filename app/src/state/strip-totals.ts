@@ -1,3 +1,4 @@
+import type { OutletState } from "@qabas/contract";
 import { useShallow } from "zustand/react/shallow";
 import type { OutletAddress } from "./outlet-editor-store";
 import { useStripsStore } from "./strips-store";
@@ -29,10 +30,10 @@ export function useStripTotals(strips: readonly { id: string }[]): StripTotals {
   );
 }
 
-export function useOnOutletCount(outlets: readonly OutletAddress[]): number {
+export function useOutletCount(outlets: readonly OutletAddress[], state: OutletState): number {
   return useStripsStore(
     ({ liveById }) =>
-      outlets.filter(({ stripId, outletIndex }) => liveById.get(stripId)?.shownOutlets[outletIndex]?.state === "on")
+      outlets.filter(({ stripId, outletIndex }) => liveById.get(stripId)?.shownOutlets[outletIndex]?.state === state)
         .length,
   );
 }

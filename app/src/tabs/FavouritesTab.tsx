@@ -9,7 +9,7 @@ import { groupByLocation } from "../screens/home/home-rows";
 import { StripsPlaceholder } from "../screens/home/StripsPlaceholder";
 import { useLocations } from "../state/locations-store";
 import type { OutletAddress } from "../state/outlet-editor-store";
-import { useOnOutletCount } from "../state/strip-totals";
+import { useOutletCount } from "../state/strip-totals";
 import { useStripList, type StripDetails } from "../state/strips-store";
 import { joinDetails } from "../text/format";
 import { EmptyState } from "../ui/EmptyState";
@@ -37,15 +37,20 @@ function listFavourites(strips: StripDetails[], locations: Location[]): Favourit
 
 export function FavouritesTab(): ReactElement {
   const { t } = useTranslation();
-  const { columnCount, tileWidth, gap } = useGridMetrics();
+  const { columnCount, tileWidth, listProps } = useGridMetrics();
   const strips = useStripList();
   const locations = useLocations().data;
   const favourites = useMemo(() => listFavourites(strips ?? [], locations ?? []), [strips, locations]);
-  const onCount = useOnOutletCount(favourites);
+  const onCount = useOutletCount(favourites, "on");
+  const knownCount = onCount + useOutletCount(favourites, "off");
+  const unknownCount = favourites.length - knownCount;
   return (
     <Screen
       title={t("common.tabs.Favourites")}
-      subtitle={favourites.length > 0 && t("strip.onCount", { onCount, total: favourites.length })}
+      subtitle={joinDetails(
+        knownCount > 0 && t("strip.onCount", { onCount, total: knownCount }),
+        unknownCount > 0 && t("home.favourites.unknownOutlets", { count: unknownCount }),
+      )}
       width="wide"
       isScrollable={false}
     >
@@ -55,8 +60,7 @@ export function FavouritesTab(): ReactElement {
         data={favourites}
         keyExtractor={({ stripId, outletIndex }) => `${stripId}/${outletIndex}`}
         renderItem={({ item }) => <FavouriteTile width={tileWidth} {...item} />}
-        numColumns={columnCount}
-        columnWrapperStyle={{ gap }}
+        {...listProps}
         initialNumToRender={4}
         windowSize={5}
         contentContainerStyle={listContentStyles.wide}

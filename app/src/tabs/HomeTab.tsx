@@ -17,7 +17,7 @@ export function HomeTab(): ReactElement {
   const navigation = useAppNavigation();
   const strips = useStripList();
   const locations = useLocations().data;
-  const addStrip = { label: t("home.addStrip"), icon: Plus, onPress: (): void => navigation.navigate("AddStrip") };
+  const addStrip = { label: t("pairing.title"), icon: Plus, onPress: (): void => navigation.navigate("AddStrip") };
 
   if (!strips?.length || !locations) {
     return (

@@ -3,6 +3,7 @@ import History from "lucide-react-native/icons/history";
 import Layers from "lucide-react-native/icons/layers";
 import Play from "lucide-react-native/icons/play";
 import Plus from "lucide-react-native/icons/plus";
+import Unplug from "lucide-react-native/icons/unplug";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
@@ -23,7 +24,7 @@ import { NewTile, Tile } from "../ui/Tile";
 export function ModesTab(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { columnCount, tileWidth, gap } = useGridMetrics();
+  const { columnCount, tileWidth, listProps } = useGridMetrics();
   const { data: modes, error, reload } = useModes();
   const openNewMode = (): void => navigation.navigate("ModeEditor");
 
@@ -48,7 +49,7 @@ export function ModesTab(): ReactElement {
       isScrollable={false}
       actions={
         <IconKey
-          label={t("modes.history")}
+          label={t("runs.history.title")}
           icon={History}
           tone="surface"
           onPress={() => navigation.navigate("RunHistory")}
@@ -67,8 +68,7 @@ export function ModesTab(): ReactElement {
             <ModeTile mode={item} width={tileWidth} />
           )
         }
-        numColumns={columnCount}
-        columnWrapperStyle={{ gap }}
+        {...listProps}
         contentContainerStyle={listContentStyles.wide}
         ListEmptyComponent={renderPlaceholder()}
       />
@@ -79,25 +79,29 @@ export function ModesTab(): ReactElement {
 function ModeTile({ mode, width }: { mode: Mode; width: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  // A mode has no entries once all of its strips are deleted.
-  const hasEntries = mode.entries.length > 0;
-  const canRun = useIsLive() && hasEntries;
+  const isLive = useIsLive();
   const name = isolateName(mode.name);
-  const details = hasEntries ? summarizeChoices(mode.entries.map((entry) => entry.state)) : [t("modes.noOutlets")];
+  const pencil = {
+    label: t("modes.edit", { name }),
+    onPress: (): void => navigation.navigate("ModeEditor", { modeId: mode.id }),
+  };
+  const tile = { title: name, width, pencil };
+
+  // A mode has no entries once all of its strips are deleted.
+  if (mode.entries.length === 0) {
+    const hints = [t("modes.noOutlets"), t("modes.noOutletsHint")];
+    return <Tile {...tile} details={hints} icon={Unplug} tone="unavailable" onPress={pencil.onPress} />;
+  }
+  const details = summarizeChoices(mode.entries.map((entry) => entry.state));
   return (
     <Tile
-      title={mode.name}
+      {...tile}
       label={t("modes.run", { name, summary: details.join("، ") })}
       details={details}
       icon={Play}
-      tone={canRun ? "primary" : "unavailable"}
-      width={width}
-      isDisabled={!canRun}
+      tone={isLive ? "primary" : "unavailable"}
+      isDisabled={!isLive}
       onPress={() => runMode(mode)}
-      pencil={{
-        label: t("modes.edit", { name }),
-        onPress: () => navigation.navigate("ModeEditor", { modeId: mode.id }),
-      }}
     />
   );
 }

@@ -38,13 +38,13 @@ export function SettingsTab(): ReactElement | null {
 
       <SectionHeading title={t("account.settings.stripsHeading")} />
       <ListRow
-        title={t("account.settings.locations")}
+        title={t("locations.title")}
         subtitle={t("account.settings.locationsSummary")}
         icon={MapPin}
         onPress={() => navigation.navigate("Locations")}
       />
       <ListRow
-        title={t("account.settings.alertRules")}
+        title={t("alerts.rules.title")}
         subtitle={t("account.settings.alertRulesSummary")}
         icon={BellRing}
         onPress={() => navigation.navigate("AlertRules")}

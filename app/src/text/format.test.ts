@@ -45,8 +45,8 @@ test.each([
 test.each([
   ["2027-01-08T08:05:00Z", 180, "\u206611:05\u2069"],
   ["2027-01-07T22:00:00Z", 180, "\u206601:00\u2069"],
-  ["2027-01-07T22:00:00Z", 0, "7 يناير، \u206622:00\u2069"],
-  ["2027-01-01T02:00:00Z", -210, "31 ديسمبر 2026، \u206622:30\u2069"],
+  ["2027-01-07T22:00:00Z", 0, "7\u00a0يناير، \u206622:00\u2069"],
+  ["2027-01-01T02:00:00Z", -210, "31\u00a0ديسمبر 2026، \u206622:30\u2069"],
 ])("on 8 January, %s at offset %d carries its date only if that is another day", (time, utcOffsetMinutes, expected) => {
   expect(formatTime(time, "2027-01-08T09:00:00Z", utcOffsetMinutes)).toBe(expected);
 });

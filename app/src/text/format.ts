@@ -16,7 +16,7 @@ export function formatKilowattHours(energyWh: number): string {
 
 /** Joins the parts of a subtitle with dots, and skips the absent ones. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(" · ");
+  return parts.filter(Boolean).join("\u00a0· ");
 }
 
 /** How long ago, in its largest whole unit: «منذ 5 دقائق». */
@@ -48,7 +48,9 @@ function toWallClock(time: Instant, utcOffsetMinutes: number | undefined): Dayjs
 /** «8 يناير», with the year if it is not that of `now`. Without `utcOffsetMinutes`, in the phone's zone. */
 export function formatDate(time: Instant, now: Instant, utcOffsetMinutes?: number): string {
   const wallClock = toWallClock(time, utcOffsetMinutes);
-  return wallClock.format(wallClock.isSame(toWallClock(now, utcOffsetMinutes), "year") ? "D MMMM" : "D MMMM YYYY");
+  return wallClock.format(
+    wallClock.isSame(toWallClock(now, utcOffsetMinutes), "year") ? "D\u00a0MMMM" : "D\u00a0MMMM YYYY",
+  );
 }
 
 /** «14:05», with the date if it is not that of `now`. Without `utcOffsetMinutes`, in the phone's zone. */

@@ -54,9 +54,10 @@ export function formatRunTime(time: string, nowMs: number, utcOffsetMinutes: num
   return t(`schedules.${nearbyDay}`, { time: formatClockTime(time, utcOffsetMinutes) });
 }
 
-/** Hours, minutes and seconds: `0:29:58`. */
+/** Minutes and seconds, after the hours if there are any: `29:58`, `1:29:58`. */
 export function formatCountdown(remainingMs: number): string {
   const seconds = Math.max(0, Math.floor(remainingMs / 1000));
   const minutesAndSeconds = new Date(seconds * 1000).toISOString().slice(14, 19);
-  return isolateLeftToRight(`${Math.floor(seconds / 3600)}:${minutesAndSeconds}`);
+  const hours = Math.floor(seconds / 3600);
+  return isolateLeftToRight(hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds);
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { IconComponent } from "./icons";
-import { useFontScale } from "./metrics";
+import { useScaledHeight } from "./metrics";
 import { RaisedKey } from "./RaisedKey";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
-import { sizes, spacing, tones, type Tone } from "./theme";
+import { sizes, spacing, tones, typography, type Tone } from "./theme";
 
 const BUTTON_HEIGHT = 54;
 const ICON_SIZE = 20;
@@ -25,7 +25,11 @@ export interface ButtonProps {
 }
 
 export function Button({ label, icon: Icon, isCompact, isDisabled, isBusy, ...props }: ButtonProps): ReactElement {
-  const height = (isCompact ? sizes.touchTarget : BUTTON_HEIGHT) * useFontScale();
+  const lineCount = isCompact ? 1 : 2;
+  const height = useScaledHeight(
+    isCompact ? sizes.touchTarget : BUTTON_HEIGHT,
+    lineCount * typography.label.lineHeight,
+  );
   const tone = isDisabled ? "unavailable" : (props.tone ?? "primary");
   const color = tones[tone].text;
   const raisedKey = (
@@ -44,7 +48,7 @@ export function Button({ label, icon: Icon, isCompact, isDisabled, isBusy, ...pr
         variant={isCompact ? "smallLabel" : "label"}
         color={color}
         isCentered
-        numberOfLines={isCompact ? 1 : 2}
+        numberOfLines={lineCount}
         style={styles.shrinking}
       >
         {label}

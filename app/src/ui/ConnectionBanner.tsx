@@ -9,12 +9,14 @@ import { IconButton } from "./IconButton";
 import { columnStyles } from "./metrics";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
-import { colors, sizes, spacing } from "./theme";
+import { colors, MAXIMUM_BAR_FONT_SCALE, sizes, spacing } from "./theme";
+import { setToastInset } from "./toast";
 import { useAlertAnnouncement } from "./use-alert-announcement";
 
-/** An ordinary connection attempt ends sooner than this, and so never shifts the layout. */
+/** An ordinary connection attempt ends sooner than this, and so shows no banner. */
 const CONNECTING_BANNER_DELAY_MS = 1500;
 
+/** Sits under the content: above it, rows would shift just as their toggles become enabled. */
 export function ConnectionBanner(): ReactElement | null {
   const status = useConnectionStatus();
   return status === "live" ? null : <OutageBanner status={status} />;
@@ -28,24 +30,39 @@ function OutageBanner({ status }: { status: Exclude<ConnectionStatus, "live"> })
     const timer = setTimeout(() => setIsShown(true), CONNECTING_BANNER_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
+  useEffect(() => () => setToastInset(0), []);
 
   const title = t(`home.connection.${status}`);
   useAlertAnnouncement(isShown ? title : undefined);
   if (!isShown) return null;
   return (
-    <View role="alert" testID="connection-banner" style={styles.banner}>
+    <View
+      role="alert"
+      testID="connection-banner"
+      onLayout={(event) => setToastInset(event.nativeEvent.layout.height)}
+      style={styles.banner}
+    >
       <View style={[columnStyles.wide, styles.row]}>
-        {status === "connecting" ? <Spinner color={colors.ink} /> : <CloudOff color={colors.ink} size={sizes.icon} />}
+        {status === "connecting" ? (
+          <Spinner color={colors.onAccent} />
+        ) : (
+          <CloudOff color={colors.onAccent} size={sizes.icon} />
+        )}
         <View style={styles.texts}>
-          <Text variant="smallLabel" color={colors.ink}>
+          <Text variant="smallLabel" maxFontSizeMultiplier={MAXIMUM_BAR_FONT_SCALE} color={colors.onAccent}>
             {title}
           </Text>
-          <Text variant="caption" color={colors.ink}>
+          <Text variant="caption" maxFontSizeMultiplier={MAXIMUM_BAR_FONT_SCALE} color={colors.onAccent}>
             {t("home.connection.consequence")}
           </Text>
         </View>
         <View style={styles.action}>
-          <IconButton label={t("home.connection.reconnect")} icon={RotateCw} color={colors.ink} onPress={reconnect} />
+          <IconButton
+            label={t("home.connection.reconnect")}
+            icon={RotateCw}
+            color={colors.onAccent}
+            onPress={reconnect}
+          />
         </View>
       </View>
     </View>

@@ -30,7 +30,7 @@ export function EmptyState({
         {title}
       </Text>
       {message ? (
-        <Text color={colors.quiet} isCentered>
+        <Text color={colors.textSecondary} isCentered>
           {message}
         </Text>
       ) : null}

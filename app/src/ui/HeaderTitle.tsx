@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Subtitle } from "./Subtitle";
 import { Text } from "./Text";
-import { colors, sizes } from "./theme";
+import { MAXIMUM_BAR_FONT_SCALE, sizes } from "./theme";
 
 const LONG_TITLE_LENGTH = 24;
 
@@ -9,14 +10,15 @@ const LONG_TITLE_LENGTH = 24;
 export function HeaderTitle({ title, subtitle }: { title: string; subtitle?: ReactNode }): ReactElement {
   return (
     <View style={styles.titles}>
-      <Text variant={title.length > LONG_TITLE_LENGTH ? "heading" : "title"} role="heading" numberOfLines={3}>
+      <Text
+        variant={title.length > LONG_TITLE_LENGTH ? "heading" : "title"}
+        role="heading"
+        numberOfLines={3}
+        maxFontSizeMultiplier={MAXIMUM_BAR_FONT_SCALE}
+      >
         {title}
       </Text>
-      {subtitle ? (
-        <Text variant="caption" color={colors.quiet}>
-          {subtitle}
-        </Text>
-      ) : null}
+      <Subtitle maxFontSizeMultiplier={MAXIMUM_BAR_FONT_SCALE}>{subtitle}</Subtitle>
     </View>
   );
 }

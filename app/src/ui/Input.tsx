@@ -1,7 +1,7 @@
-import { Input as InputFrame, InputField } from "@gluestack-ui/themed";
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { use, useState, type ComponentType, type ReactElement, type ReactNode, type Ref } from "react";
 import { Platform, StyleSheet, View, type TextInput, type TextInputProps } from "react-native";
+import { Input as InputFrame, InputField } from "./gluestack";
 import type { IconComponent } from "./icons";
 import { SheetContext } from "./sheet-context";
 import { colors, fonts, MAXIMUM_FONT_SCALE, radii, spacing } from "./theme";
@@ -39,12 +39,12 @@ export function Input({
     >
       {Icon && (
         <View style={styles.icon}>
-          <Icon color={colors.quiet} size={20} />
+          <Icon color={colors.textSecondary} size={20} />
         </View>
       )}
       <Control
         aria-label={label}
-        placeholderTextColor={colors.quiet}
+        placeholderTextColor={colors.textSecondary}
         cursorColor={colors.link}
         keyboardAppearance="dark"
         maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: colors.border,
     borderRadius: radii.md,
-    backgroundColor: colors.well,
+    backgroundColor: colors.inputBackground,
   },
   focused: { borderColor: colors.link },
   invalid: { borderColor: colors.error },
@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: "solid",
   },
-  large: { minHeight: 60, fontFamily: fonts.bold, fontSize: 22 },
-  leftToRight: { writingDirection: "ltr" },
+  large: { minHeight: 60, fontFamily: fonts.bold, fontSize: 20, writingDirection: "rtl" },
+  // Android has no `writingDirection`, and react-native-web rejects `direction`.
+  leftToRight: { writingDirection: "ltr", ...Platform.select({ android: { direction: "ltr" } as const }) },
 });

@@ -2,6 +2,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import type { IconComponent } from "./icons";
+import { Subtitle } from "./Subtitle";
 import { Text } from "./Text";
 import { colors, radii, sizes, spacing } from "./theme";
 
@@ -24,7 +25,7 @@ export function ListRow({
   title,
   subtitle,
   icon: Icon,
-  iconColor = colors.quiet,
+  iconColor = colors.textSecondary,
   trailing,
   onPress,
   ...props
@@ -36,11 +37,7 @@ export function ListRow({
         <Text variant="label" color={props.titleColor}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="caption" color={colors.quiet}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <Subtitle>{subtitle}</Subtitle>
         {props.children}
       </View>
     </>
@@ -55,7 +52,7 @@ export function ListRow({
           style={({ pressed }) => [styles.main, pressed && styles.pressed]}
         >
           {content}
-          {!trailing && <ChevronLeft color={colors.quiet} size={18} />}
+          {!trailing && <ChevronLeft color={colors.textSecondary} size={18} />}
         </Pressable>
       ) : (
         <View style={styles.main}>{content}</View>

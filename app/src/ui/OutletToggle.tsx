@@ -4,6 +4,7 @@ import Power from "lucide-react-native/icons/power";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
+import { useRelativeWidth } from "./metrics";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
 import { colors, radii, spacing, tones } from "./theme";
@@ -11,6 +12,8 @@ import { colors, radii, spacing, tones } from "./theme";
 const KNOB_SIZE = 34;
 /** As tall as a row of two lines, so the rows below do not move when a pending command adds its line. */
 const TARGET_HEIGHT = 70;
+/** Below this width the state is written under the track, which leaves the row to the outlet's name. */
+const NARROW_WINDOW_WIDTH = 350;
 
 interface OutletToggleProps {
   name: string;
@@ -23,6 +26,7 @@ interface OutletToggleProps {
 
 export function OutletToggle({ name, state, isPending, isDisabled, onPress }: OutletToggleProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useRelativeWidth() < NARROW_WINDOW_WIDTH;
   const isUnknown = state === "unknown";
   const Icon = isUnknown ? Minus : Power;
   return (
@@ -34,16 +38,16 @@ export function OutletToggle({ name, state, isPending, isDisabled, onPress }: Ou
       aria-busy={isPending}
       disabled={isDisabled || isPending}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, isNarrow && styles.narrowTarget]}
     >
       {({ pressed }) => (
         <>
-          <Text variant="caption" color={isDisabled ? colors.quiet : colors.text}>
+          <Text variant="caption" color={isDisabled ? colors.textSecondary : colors.text}>
             {isUnknown ? t("strip.outlet.unknown") : t(`common.state.${state}`)}
           </Text>
           <View style={[styles.track, trackStyles[state], isDisabled && styles.disabled]}>
             <View style={[styles.knob, pressed && styles.pressedKnob]}>
-              {isPending ? <Spinner color={colors.ink} /> : <Icon color={colors.ink} size={18} />}
+              {isPending ? <Spinner color={colors.onAccent} /> : <Icon color={colors.onAccent} size={18} />}
             </View>
           </View>
         </>
@@ -55,11 +59,18 @@ export function OutletToggle({ name, state, isPending, isDisabled, onPress }: Ou
 const trackStyles = StyleSheet.create({
   on: { alignItems: "flex-end", backgroundColor: tones.on.face, borderTopColor: tones.on.edge },
   off: { alignItems: "flex-start", backgroundColor: tones.off.face, borderTopColor: tones.off.edge },
-  unknown: { alignItems: "center", backgroundColor: colors.well, borderTopColor: colors.well },
+  unknown: { alignItems: "center", backgroundColor: colors.inputBackground, borderTopColor: colors.inputBackground },
 });
 
 const styles = StyleSheet.create({
   target: { flexDirection: "row", alignItems: "center", gap: spacing.sm, minHeight: TARGET_HEIGHT },
+  narrowTarget: {
+    flexDirection: "column-reverse",
+    justifyContent: "center",
+    gap: 0,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   track: {
     width: 2 * KNOB_SIZE + spacing.xs,
     padding: spacing.xs,

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Subtitle } from "./Subtitle";
 import { Text } from "./Text";
-import { colors, spacing } from "./theme";
+import { spacing } from "./theme";
 
 interface SectionHeadingProps {
   title: string;
@@ -16,11 +17,7 @@ export function SectionHeading({ title, subtitle, trailing }: SectionHeadingProp
         <Text variant="heading" role="heading" aria-level={2}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="caption" color={colors.quiet}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <Subtitle>{subtitle}</Subtitle>
       </View>
       {trailing}
     </View>

@@ -25,7 +25,7 @@ export function SegmentedChoice<Value>({ label, options, value, onChange }: Segm
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(({ icon: Icon, tone = "primary", ...option }) => {
         const isSelected = option.value === value;
-        const color = isSelected ? tones[tone].text : colors.quiet;
+        const color = isSelected ? tones[tone].text : colors.textSecondary;
         return (
           <Pressable
             key={String(option.value)}
@@ -50,7 +50,7 @@ export function SegmentedChoice<Value>({ label, options, value, onChange }: Segm
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", padding: spacing.xs, borderRadius: radii.md, backgroundColor: colors.well },
+  track: { flexDirection: "row", padding: spacing.xs, borderRadius: radii.md, backgroundColor: colors.inputBackground },
   segment: {
     flex: 1,
     flexDirection: "row",

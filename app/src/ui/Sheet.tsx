@@ -88,7 +88,7 @@ function SheetOverlay<Item>({
     <View style={styles.content}>
       <View style={styles.header}>
         <HeaderTitle title={title} subtitle={subtitle} />
-        <IconButton label={t("common.close")} icon={X} color={colors.quiet} onPress={requestClose} />
+        <IconButton label={t("common.close")} icon={X} color={colors.textSecondary} onPress={requestClose} />
       </View>
       {children}
     </View>
@@ -130,6 +130,8 @@ function SheetOverlay<Item>({
             {list ? (
               <BottomSheetFlatList
                 {...list}
+                maxToRenderPerBatch={5}
+                windowSize={5}
                 keyboardShouldPersistTaps="handled"
                 ListHeaderComponent={content}
                 ListFooterComponent={bottomSpacer}

@@ -19,7 +19,7 @@ export function TextButton({ label, color = colors.link, isDisabled, onPress }: 
       onPress={() => onPress()}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
-      <Text variant="smallLabel" color={isDisabled ? colors.quiet : color} isCentered>
+      <Text variant="smallLabel" color={isDisabled ? colors.textSecondary : color} isCentered>
         {label}
       </Text>
     </Pressable>

@@ -6,13 +6,14 @@ import { StyleSheet, View } from "react-native";
 import { Circle, Path, Svg } from "react-native-svg";
 import { IconKey } from "./IconKey";
 import type { IconComponent } from "./icons";
-import { useFontScale } from "./metrics";
+import { useScaledHeight } from "./metrics";
 import { RaisedKey, type RaisedKeyProps } from "./RaisedKey";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
-import { colors, radii, sizes, spacing, tones } from "./theme";
+import { colors, radii, sizes, spacing, tones, typography } from "./theme";
 
 const TILE_HEIGHT = 188;
+const TEXT_HEIGHT = 2 * typography.label.lineHeight + 2 * typography.caption.lineHeight;
 const ICON_SIZE = 28;
 const NOTCH_WIDTH = 4;
 
@@ -31,7 +32,7 @@ interface TileProps extends Omit<RaisedKeyProps, "label" | "height" | "width" | 
   width: number;
   /** Draws a faded question mark: the state is not known. */
   isUnreachable?: boolean;
-  star?: CornerAction & { isFilled?: boolean };
+  star?: CornerAction;
   pencil?: CornerAction;
 }
 
@@ -45,7 +46,7 @@ export function Tile({
   pencil,
   ...key
 }: TileProps): ReactElement {
-  const height = TILE_HEIGHT * useFontScale();
+  const height = useScaledHeight(TILE_HEIGHT, TEXT_HEIGHT);
   const color = tones[key.tone].text;
   return (
     <View style={{ width: key.width }}>
@@ -79,7 +80,7 @@ export function Tile({
 
 /** The tile that ends a grid and adds to it. */
 export function NewTile({ label, width, onPress }: CornerAction & { width: number }): ReactElement {
-  const height = TILE_HEIGHT * useFontScale();
+  const height = useScaledHeight(TILE_HEIGHT, TEXT_HEIGHT);
   return (
     <RaisedKey
       label={label}
@@ -105,11 +106,11 @@ export function UnreachableMark(): ReactElement {
         <Path
           d="M27 14a11 11 0 1 0-16 10c4 2 5 5 5 10"
           fill="none"
-          stroke={colors.quiet}
+          stroke={colors.textSecondary}
           strokeWidth={6}
           strokeLinecap="round"
         />
-        <Circle cx={16} cy={46} r={4} fill={colors.quiet} />
+        <Circle cx={16} cy={46} r={4} fill={colors.textSecondary} />
       </Svg>
     </View>
   );

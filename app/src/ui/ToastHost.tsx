@@ -1,4 +1,3 @@
-import { Toast } from "@gluestack-ui/themed";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
@@ -7,6 +6,7 @@ import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Toast } from "./gluestack";
 import { IconButton } from "./IconButton";
 import { columnStyles } from "./metrics";
 import { Text } from "./Text";
@@ -16,14 +16,14 @@ import { dismissToast, useToastStore, type ShownToast } from "./toast";
 import { useAlertAnnouncement } from "./use-alert-announcement";
 
 const KINDS = {
-  info: { icon: Info, color: colors.ink, durationMs: 6000 },
+  info: { icon: Info, color: colors.onAccent, durationMs: 6000 },
   success: { icon: CircleCheck, color: tones.success.edge, durationMs: 3000 },
   error: { icon: CircleAlert, color: tones.danger.edge, durationMs: 10_000 },
 };
 
 export function ToastHost(): ReactElement {
-  const toasts = useToastStore((state) => state.toasts);
-  const marginBottom = useSafeAreaInsets().bottom + sizes.tabBar + spacing.md;
+  const { toasts, inset } = useToastStore();
+  const marginBottom = useSafeAreaInsets().bottom + sizes.tabBar + inset + spacing.md;
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={spacing.md - marginBottom} style={styles.host}>
       <View style={[columnStyles.readable, styles.stack, { marginBottom }]}>
@@ -55,7 +55,7 @@ function ToastCard({ id, message, kind = "info", icon, action }: ShownToast): Re
     <Toast role="alert" testID="toast" style={styles.toast}>
       <View style={styles.row}>
         <Icon color={color} size={sizes.icon} />
-        <Text color={colors.ink} style={styles.message}>
+        <Text color={colors.onAccent} style={styles.message}>
           {message}
         </Text>
         <IconButton label={t("common.dismiss")} icon={X} color={colors.border} onPress={() => dismissToast(id)} />

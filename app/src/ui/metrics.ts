@@ -2,24 +2,50 @@ import { useWindowDimensions, type ViewStyle } from "react-native";
 import { MAXIMUM_FONT_SCALE, sizes, spacing } from "./theme";
 
 const MINIMUM_TILE_WIDTH = 176;
+/** Side-by-side layouts fit down to this window width, at the default font size. */
+const MINIMUM_ROW_LAYOUT_WIDTH = 280;
 
 interface GridMetrics {
   columnCount: number;
   tileWidth: number;
   gap: number;
+  /** For a FlatList, which throws on a `columnWrapperStyle` when it has one column. */
+  listProps: { numColumns: number; columnWrapperStyle?: ViewStyle };
 }
 
-/** The factor by which a fixed height that holds text must grow. */
 export function useFontScale(): number {
   return Math.min(Math.max(useWindowDimensions().fontScale, 1), MAXIMUM_FONT_SCALE);
 }
 
-/** The columns of a tile grid in a `wide` Screen: two on a phone, more on a tablet. */
+/** A fixed `height`, plus what its `textHeight` grows by at the phone's font size. */
+export function useScaledHeight(height: number, textHeight: number): number {
+  return height + Math.ceil(textHeight * (useFontScale() - 1));
+}
+
+/** The window's width relative to its text: a larger font has the effect of a narrower window. */
+export function useRelativeWidth(): number {
+  return useWindowDimensions().width / useFontScale();
+}
+
+/** Whether text is so large for this window that side-by-side controls must be stacked. */
+export function useIsStacked(): boolean {
+  return useRelativeWidth() < MINIMUM_ROW_LAYOUT_WIDTH;
+}
+
+/** `columnCount`, reduced where large text would no longer fit a column. */
+export function useFittedColumnCount(columnCount: number): number {
+  return Math.max(1, Math.floor(columnCount * Math.min(useRelativeWidth() / MINIMUM_ROW_LAYOUT_WIDTH, 1)));
+}
+
+/** The columns of a tile grid in a `wide` Screen: two on a phone, one with large text, more on a tablet. */
 export function useGridMetrics(): GridMetrics {
   const gap = spacing.md;
   const contentWidth = Math.min(useWindowDimensions().width, sizes.gridWidth) - 2 * spacing.lg;
-  const columnCount = Math.max(2, Math.floor((contentWidth + gap) / (MINIMUM_TILE_WIDTH + gap)));
-  return { columnCount, gap, tileWidth: Math.floor((contentWidth - gap * (columnCount - 1)) / columnCount) };
+  const minimumTileWidth = MINIMUM_TILE_WIDTH * useFontScale();
+  const columnCount = Math.max(useFittedColumnCount(2), Math.floor((contentWidth + gap) / (minimumTileWidth + gap)));
+  const tileWidth = Math.floor((contentWidth - gap * (columnCount - 1)) / columnCount);
+  const listProps = { numColumns: columnCount, columnWrapperStyle: columnCount > 1 ? { gap } : undefined };
+  return { columnCount, gap, tileWidth, listProps };
 }
 
 export type ContentWidth = "readable" | "wide";

@@ -10,7 +10,7 @@ interface ToneColors {
 
 type Channels = typeof rgb.yellow;
 
-const INK = "#00212b";
+const DARKEST_SHADE = "#00212b";
 
 /** solarizer returns channels outside 0 to 255. */
 function formatColor(channels: Channels): string {
@@ -31,14 +31,14 @@ export const colors = {
   page: "#002b36",
   surface: "#073642",
   surfacePressed: "#0f4452",
-  well: INK,
+  inputBackground: DARKEST_SHADE,
   border: "#586e75",
   divider: "#17495a",
   backdrop: "rgba(0, 12, 16, 0.72)",
   text: "#eee8d5",
   bright: "#fdf6e3",
-  quiet: "#93a1a1",
-  ink: INK,
+  textSecondary: "#93a1a1",
+  onAccent: DARKEST_SHADE,
   accent: lightenAccent(rgb.yellow),
   link: lightenAccent(rgb.blue),
   success: lightenAccent(rgb.green),
@@ -46,14 +46,19 @@ export const colors = {
 } as const;
 
 export const tones = {
-  on: createTone(rgb.yellow, INK),
+  on: createTone(rgb.yellow, DARKEST_SHADE),
   off: createTone(rgb.base01, colors.bright),
   partial: createTone(rgb.orange, "#ffffff"),
-  primary: createTone(rgb.blue, INK),
-  success: createTone(rgb.green, INK),
+  primary: createTone(rgb.blue, DARKEST_SHADE),
+  success: createTone(rgb.green, DARKEST_SHADE),
   danger: createTone(rgb.red, "#ffffff"),
-  surface: { face: colors.surface, pressed: colors.surfacePressed, edge: INK, text: colors.text },
-  unavailable: { face: colors.surface, pressed: colors.surfacePressed, edge: INK, text: colors.quiet },
+  surface: { face: colors.surface, pressed: colors.surfacePressed, edge: DARKEST_SHADE, text: colors.text },
+  unavailable: {
+    face: colors.surface,
+    pressed: colors.surfacePressed,
+    edge: DARKEST_SHADE,
+    text: colors.textSecondary,
+  },
 } satisfies Record<string, ToneColors>;
 export type Tone = keyof typeof tones;
 
@@ -70,6 +75,8 @@ export const sizes = {
 
 /** Text follows the phone's font size up to this factor. */
 export const MAXIMUM_FONT_SCALE = 2;
+/** The limit for the header, the banner and the tab bar, which do not scroll and must leave room for the content. */
+export const MAXIMUM_BAR_FONT_SCALE = 1.25;
 
 export const fonts = { regular: "IBMPlexSansArabic_400Regular", bold: "IBMPlexSansArabic_600SemiBold" } as const;
 

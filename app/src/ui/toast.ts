@@ -15,7 +15,12 @@ export interface ShownToast extends ToastOptions {
   id: number;
 }
 
-export const useToastStore = create<{ toasts: ShownToast[] }>(() => ({ toasts: [] }));
+export const useToastStore = create<{ toasts: ShownToast[]; inset: number }>(() => ({ toasts: [], inset: 0 }));
+
+/** Raises toasts by `inset`, the height of whatever is docked above the tab bar. */
+export function setToastInset(inset: number): void {
+  useToastStore.setState({ inset });
+}
 
 let nextId = 0;
 

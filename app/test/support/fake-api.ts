@@ -3,7 +3,7 @@ import * as fixtures from "./fixtures";
 
 const stripPath = `/strips/${fixtures.strip.id}`;
 
-const RESPONSES: Record<string, (body: Record<string, unknown>) => unknown> = {
+export const responses: Record<string, (body: Record<string, unknown>) => unknown> = {
   "GET /account": () => fixtures.session.user,
   "GET /alert-rules": () => [fixtures.alertRule],
   "GET /capabilities": () => fixtures.capabilities,
@@ -17,6 +17,9 @@ const RESPONSES: Record<string, (body: Record<string, unknown>) => unknown> = {
   [`GET ${stripPath}/energy`]: () => fixtures.energyReport,
   [`GET ${stripPath}/schedules`]: () => [fixtures.schedule],
   [`GET ${stripPath}/timers`]: () => [],
+  [`PATCH ${stripPath}`]: (patch) => ({ ...fixtures.strip, ...patch }),
+  [`PATCH ${stripPath}/outlets/0`]: (patch) => ({ ...fixtures.strip.outlets[0], ...patch }),
+  [`PATCH /schedules/${fixtures.schedule.id}`]: (patch) => ({ ...fixtures.schedule, ...patch }),
   "POST /auth/login": () => fixtures.session,
   "POST /commands": ({ cmdId }) => ({ ...fixtures.pendingCommand, id: cmdId }),
   [`POST /modes/${fixtures.mode.id}/run`]: ({ runId }) => ({ ...fixtures.run, id: runId }),
@@ -30,6 +33,6 @@ axios.defaults.adapter = async (config) => {
   const route = `${config.method?.toUpperCase()} ${config.url}`;
   const body = JSON.parse(config.data ?? "{}");
   requests.push({ route, body });
-  if (!(route in RESPONSES)) console.error(`The fake API has no response for ${route}`);
-  return { data: RESPONSES[route]!(body), status: 200, statusText: "OK", headers: {}, config };
+  if (!(route in responses)) console.error(`The fake API has no response for ${route}`);
+  return { data: await responses[route]!(body), status: 200, statusText: "OK", headers: {}, config };
 };

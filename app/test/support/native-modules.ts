@@ -13,7 +13,12 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
-jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...jest.requireActual("@gorhom/bottom-sheet/mock") }));
+// The library's mock has no footer.
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+  ...jest.requireActual("./sheet-with-footer"),
+}));
 
 // The app config forces this on a phone.
 I18nManager.isRTL = true;

@@ -1,8 +1,10 @@
 import "./native-modules";
 import { requests } from "./fake-api";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { StackActions } from "@react-navigation/native";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { App } from "../../src/App";
+import { navigationRef } from "../../src/navigation/routes";
 import { clearSession } from "../../src/state/session-store";
 import { services } from "./fake-services";
 import { NOW, session } from "./fixtures";
@@ -22,7 +24,8 @@ afterEach(() => expect(console.error).not.toHaveBeenCalled());
 
 /** Runs `action`, then the frames, requests and renders that follow from it. */
 export async function runAndSettle(action: () => void = () => {}) {
-  await act(async () => action());
+  // A press handler may return a promise that stays pending until its dialog is answered.
+  await act(async () => void action());
   // A key calls back some frames after its press; what it opens renders next, and then loads its data.
   for (let batch = 0; batch < 3; batch++) await act(() => jest.advanceTimersByTimeAsync(FRAME_BATCH_MS));
 }
@@ -35,6 +38,11 @@ export async function renderSignedOutApp() {
 export async function renderSignedInApp() {
   await AsyncStorage.setItem("qabas.session", JSON.stringify({ session, unrevokedTokens: [] }));
   await renderSignedOutApp();
+}
+
+export async function openScreen(name: string, params?: object) {
+  await renderSignedInApp();
+  await runAndSettle(() => navigationRef.dispatch(StackActions.push(name, params)));
 }
 
 export async function pressControl(role: string, name: string | RegExp) {

@@ -18,7 +18,7 @@ const ACTION_NAMES: Record<Action, string> = { on: "تشغيل", off: "إطفا�
 
 const CAUSE_PHRASES: Record<OutletChangedEvent["cause"], string> = {
   manual: "من التطبيق",
-  mode: "عند تطبيق وضع",
+  mode: "عند تشغيل أحد الأوضاع",
   schedule: "حسب الجدول",
   timer: "عند انتهاء المؤقّت",
   changedAtStrip: "من المشترك نفسه",
@@ -47,11 +47,12 @@ export function describeOutletChange(
 export function describeProtectedOutletsOff(strip: StripLabels, outletIndexes: number[]): AlertText {
   const count = outletIndexes.length;
   const state = formatPlural(count, { one: "مطفأ", two: "مطفآن", other: "مطفأة" });
+  const restart = formatPlural(count, { one: "تشغيله", two: "تشغيلهما", other: "تشغيلها" });
   return {
     ruleType: "outletChange",
     severity: "warning",
     title: `${formatPlural(count, { one: "منفذ محمي", two: "منفذان محميان", other: "# منافذ محمية" })} ${state}`,
-    body: `عاد اتصال ${formatStrip(strip)}، لكنّ ${formatOutlets(strip, outletIndexes)} ${state}. لن يُعاد التشغيل تلقائيًا.`,
+    body: `عاد اتصال ${formatStrip(strip)}، لكنّ ${formatOutlets(strip, outletIndexes)} ${state}. لن يُعاد ${restart} تلقائيًا.`,
   };
 }
 
@@ -74,7 +75,9 @@ export function describeFiring(strip: StripLabels, firing: FiringOutcome): Alert
     late: `فات موعد ${task} في ${stripPhrase} أثناء توقف الخادم`,
   }[firing.result];
   const body = `${reason}. لن تُعاد المحاولة.`;
-  return { ruleType: "schedule", severity: "warning", title: `تعذّر تنفيذ ${subject}`, body };
+  // An unconfirmed command may still have switched the outlet.
+  const title = `${firing.result === "unconfirmed" ? "لم يتأكد" : "تعذّر"} تنفيذ ${subject}`;
+  return { ruleType: "schedule", severity: "warning", title, body };
 }
 
 export function describeOverConsumption(strip: StripLabels, thresholdW: number, watts: number): AlertText {

@@ -8,10 +8,12 @@ import { ruleIcons } from "../../screens/alerts/rule-icons";
 import { saveAlertRules } from "../../state/alert-rules-store";
 import type { StripDetails } from "../../state/strips-store";
 import { Notice } from "../../ui/Notice";
+import { Screen } from "../../ui/Screen";
 import { showToast } from "../../ui/toast";
 import { useEditorForm } from "../components/use-editor-form";
 import { getRuleValues, ruleValuesSchema } from "./rule-values";
 import { StripRuleChoice } from "./StripRuleChoice";
+import { StripRuleLinks } from "./StripRuleLinks";
 
 interface RulesFormProps {
   rules: AlertRule[];
@@ -19,9 +21,10 @@ interface RulesFormProps {
   stripId?: string;
   /** The strips that the edited rules apply to. */
   strips: StripDetails[];
+  header: { title: string; subtitle: string };
 }
 
-export function RulesForm({ rules, stripId, strips }: RulesFormProps): ReactElement {
+export function RulesForm({ rules, stripId, strips, header }: RulesFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const supportsMetering = strips.some((strip) => strip.supportsMetering);
@@ -33,46 +36,46 @@ export function RulesForm({ rules, stripId, strips }: RulesFormProps): ReactElem
     async onSave(input) {
       await saveAlertRules(input, stripId);
       showToast({ kind: "success", message: t("alerts.rules.saved") });
-      navigation.goBack();
     },
+    onSaved: navigation.goBack,
   });
   const hasThreshold = useStore(form.store, (state) => state.values.overConsumption === true);
 
   return (
-    <>
-      {accountRules.map((rule) => (
-        <form.AppField key={rule.type} name={rule.type}>
+    <form.AppForm>
+      <form.DiscardGuard />
+      <Screen {...header} footer={<form.SaveFooter />}>
+        {accountRules.map((rule) => (
+          <form.AppField key={rule.type} name={rule.type}>
+            {(field) =>
+              stripId ? (
+                <StripRuleChoice accountRule={rule} value={field.state.value} onChange={field.handleChange} />
+              ) : (
+                <field.SwitchField
+                  label={t(`alerts.rules.${rule.type}.label`)}
+                  hint={t(`alerts.rules.${rule.type}.hint`)}
+                  icon={ruleIcons[rule.type]}
+                />
+              )
+            }
+          </form.AppField>
+        ))}
+        <form.AppField name="thresholdW">
           {(field) =>
-            stripId ? (
-              <StripRuleChoice accountRule={rule} value={field.state.value} onChange={field.handleChange} />
-            ) : (
-              <field.SwitchField
-                label={t(`alerts.rules.${rule.type}.label`)}
-                hint={t(`alerts.rules.${rule.type}.hint`)}
-                icon={ruleIcons[rule.type]}
+            hasThreshold && (
+              <field.TextField
+                label={t("alerts.rules.threshold")}
+                hint={t("alerts.rules.thresholdHint")}
+                inputMode="decimal"
+                enterKeyHint="done"
+                autoComplete="off"
               />
             )
           }
         </form.AppField>
-      ))}
-      <form.AppField name="thresholdW">
-        {(field) =>
-          hasThreshold && (
-            <field.TextField
-              label={t("alerts.rules.threshold")}
-              hint={t("alerts.rules.thresholdHint")}
-              inputMode="decimal"
-              enterKeyHint="done"
-              autoComplete="off"
-            />
-          )
-        }
-      </form.AppField>
-      <Notice icon={Shield} message={t("alerts.rules.protectedOutlets")} />
-      <form.AppForm>
-        <form.DiscardGuard />
-        <form.SaveButton />
-      </form.AppForm>
-    </>
+        <Notice icon={Shield} message={t("alerts.rules.protectedOutlets")} />
+        {!stripId && <StripRuleLinks rules={rules} strips={strips} />}
+      </Screen>
+    </form.AppForm>
   );
 }

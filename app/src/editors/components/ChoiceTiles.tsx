@@ -1,11 +1,11 @@
 import Check from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useFontScale } from "../../ui/metrics";
+import { useFittedColumnCount, useScaledHeight } from "../../ui/metrics";
 import { RaisedKey } from "../../ui/RaisedKey";
 import type { Choice } from "../../ui/SegmentedChoice";
 import { Text } from "../../ui/Text";
-import { colors, radii, spacing, tones } from "../../ui/theme";
+import { colors, radii, spacing, tones, typography } from "../../ui/theme";
 import { FieldFrame } from "./FieldFrame";
 
 const TILE_HEIGHT = { withIcon: 76, textOnly: 60 };
@@ -31,7 +31,9 @@ export function ChoiceTiles<Value>({
   ...frame
 }: ChoiceTilesProps<Value>): ReactElement {
   const hasIcons = options.some((option) => option.icon);
-  const height = TILE_HEIGHT[hasIcons ? "withIcon" : "textOnly"] * useFontScale();
+  const textHeight = (hasIcons ? 1 : 2) * typography.smallLabel.lineHeight;
+  const height = useScaledHeight(TILE_HEIGHT[hasIcons ? "withIcon" : "textOnly"], textHeight);
+  const widthPercent = Math.floor(10_000 / useFittedColumnCount(columnCount)) / 100;
   return (
     <FieldFrame {...frame}>
       <View role={isMultiple ? "group" : "radiogroup"} aria-label={frame.label} style={styles.grid}>
@@ -40,7 +42,7 @@ export function ChoiceTiles<Value>({
           const tone = isSelected ? selectedTone : "surface";
           const color = tones[tone].text;
           return (
-            <View key={String(value)} style={[styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}>
+            <View key={String(value)} style={[styles.cell, { width: `${widthPercent}%` }]}>
               <RaisedKey
                 label={label}
                 role={isMultiple ? "checkbox" : "radio"}
@@ -57,7 +59,7 @@ export function ChoiceTiles<Value>({
               </RaisedKey>
               {isSelected && (
                 <View style={styles.check}>
-                  <Check color={colors.ink} size={12} strokeWidth={3} />
+                  <Check color={colors.onAccent} size={12} strokeWidth={3} />
                 </View>
               )}
             </View>

@@ -17,7 +17,7 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps): R
   useAlertAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={styles.frame}>
-      <Text variant="smallLabel" color={colors.quiet}>
+      <Text variant="smallLabel" color={colors.textSecondary}>
         {label}
       </Text>
       {children}
@@ -27,7 +27,7 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps): R
         </Text>
       ) : null}
       {hint && !error ? (
-        <Text variant="caption" color={colors.quiet}>
+        <Text variant="caption" color={colors.textSecondary}>
           {hint}
         </Text>
       ) : null}

@@ -1,4 +1,4 @@
-import { useStore } from "@tanstack/react-form";
+import { useStore, type AnyFormState } from "@tanstack/react-form";
 import Trash from "lucide-react-native/icons/trash";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,8 +7,10 @@ import { describeError } from "../../text/error-text";
 import { Button, type ButtonProps } from "../../ui/Button";
 import { requestConfirmation, type Confirmation } from "../../ui/confirm";
 import { Notice } from "../../ui/Notice";
-import { spacing } from "../../ui/theme";
+import { Text } from "../../ui/Text";
+import { colors, spacing } from "../../ui/theme";
 import { submitForm, useFormContext } from "./form-context";
+import { useIsMounted } from "./use-is-mounted";
 
 /** The green button that submits the form, with the reason for a failed save above it. */
 export function SaveButton(props: Partial<Omit<ButtonProps, "onPress" | "isBusy">>): ReactElement {
@@ -30,11 +32,29 @@ export function SaveButton(props: Partial<Omit<ButtonProps, "onPress" | "isBusy"
   );
 }
 
+/** A Screen's footer. It repeats the first field error, which may be scrolled out of view; the field announces it. */
+export function SaveFooter(): ReactElement {
+  const error: string | undefined = useStore(
+    useFormContext().store,
+    (state: AnyFormState) => Object.values(state.fieldMeta).flatMap((meta) => meta?.errors ?? [])[0],
+  );
+  return (
+    <>
+      {error !== undefined && (
+        <Text aria-hidden variant="caption" color={colors.error} isCentered>
+          {error}
+        </Text>
+      )}
+      <SaveButton />
+    </>
+  );
+}
+
 interface DeleteButtonProps {
   label: string;
   confirmation: Pick<Confirmation, "title" | "message">;
   onDelete: () => Promise<unknown>;
-  /** Leaves the editor. Unsaved changes no longer hold it open. */
+  /** Closes the editor, unless the user already left it. Unsaved changes no longer hold it open. */
   onDeleted: () => void;
 }
 
@@ -42,6 +62,7 @@ interface DeleteButtonProps {
 export function DeleteButton({ label, confirmation, onDelete, onDeleted }: DeleteButtonProps): ReactElement {
   const { t } = useTranslation();
   const form = useFormContext();
+  const isMounted = useIsMounted();
   const [isDeleting, setIsDeleting] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
 
@@ -51,6 +72,7 @@ export function DeleteButton({ label, confirmation, onDelete, onDeleted }: Delet
     setIsDeleting(true);
     try {
       await onDelete();
+      if (!isMounted.current) return;
       form.reset();
       onDeleted();
     } catch (error) {

@@ -48,7 +48,7 @@ export function PasswordField(props: TextFieldProps): ReactElement {
         <IconButton
           label={t(isRevealed ? "common.hideCharacters" : "common.showCharacters")}
           icon={isRevealed ? EyeOff : Eye}
-          color={colors.quiet}
+          color={colors.textSecondary}
           onPress={() => setIsRevealed(!isRevealed)}
         />
       }

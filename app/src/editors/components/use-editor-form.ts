@@ -1,5 +1,4 @@
 import { createFormHook, revalidateLogic } from "@tanstack/react-form";
-import { useEffect, useRef } from "react";
 import type * as z from "zod";
 import { describeError } from "../../text/error-text";
 import { t } from "../../text/i18n";
@@ -8,15 +7,16 @@ import { showToast } from "../../ui/toast";
 import { ChoiceField, MultiChoiceField, SegmentedField } from "./ChoiceFields";
 import { DiscardGuard } from "./DiscardGuard";
 import { fieldContext, formContext } from "./form-context";
-import { DeleteButton, SaveButton } from "./FormButtons";
+import { DeleteButton, SaveButton, SaveFooter } from "./FormButtons";
 import { SwitchField } from "./SwitchRow";
 import { NameField, PasswordField, TextField } from "./TextFields";
+import { useIsMounted } from "./use-is-mounted";
 
 const { useAppForm } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: { TextField, NameField, PasswordField, SwitchField, ChoiceField, MultiChoiceField, SegmentedField },
-  formComponents: { SaveButton, DeleteButton, DiscardGuard },
+  formComponents: { SaveButton, SaveFooter, DeleteButton, DiscardGuard },
 });
 
 interface SaveFailure<Values> {
@@ -25,11 +25,13 @@ interface SaveFailure<Values> {
   field?: keyof Values & string;
 }
 
-interface EditorFormOptions<Values, Output> {
+interface EditorFormOptions<Values, Output, Result> {
   schema: z.ZodType<Output>;
   defaultValues: Values;
   /** Receives the values as `schema` parsed them. If it throws, the form shows why and keeps what was typed. */
-  onSave: (input: Output) => unknown;
+  onSave: (input: Output) => Result | Promise<Result>;
+  /** Closes the editor. Not called if the user left during the save, when it would close another screen or sheet. */
+  onSaved?: (result: Result) => void;
   /** Overrides the standard message for an error that `onSave` threw. */
   describeFailure?: (error: unknown) => SaveFailure<Values> | undefined;
 }
@@ -50,21 +52,19 @@ function validateValues(schema: z.ZodType, values: unknown): FormErrors | undefi
 
 /** A form that validates on submit, and on every change after that. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the library's form type can only be inferred
-export function useEditorForm<Values, Output>({
+export function useEditorForm<Values, Output, Result>({
   schema,
   defaultValues,
   onSave,
+  onSaved,
   describeFailure,
-}: EditorFormOptions<Values, Output>) {
-  const isMounted = useRef(false);
-  useEffect(() => {
-    isMounted.current = true;
-    return () => void (isMounted.current = false);
-  }, []);
+}: EditorFormOptions<Values, Output, Result>) {
+  const isMounted = useIsMounted();
 
   async function saveValues(values: Values): Promise<FormErrors | undefined> {
     try {
-      await onSave(schema.parse(values));
+      const result = await onSave(schema.parse(values));
+      if (isMounted.current) onSaved?.(result);
       return undefined;
     } catch (error) {
       const { message, field } = describeFailure?.(error) ?? { message: describeError(error) };

@@ -39,8 +39,7 @@ export function OutletPicker({ strips, header, footer, listRef }: OutletPickerPr
 
   const rows = useMemo((): PickerRow[] => {
     const searchTerms = getSearchTerms(deferredQuery);
-    const allLocations = [...(locations ?? []), { id: null, name: t("common.noLocation") }];
-    const matchingRows = createPickerRows({ strips, locations: allLocations, searchTerms, expansions });
+    const matchingRows = createPickerRows({ strips, locations: locations ?? [], searchTerms, expansions });
     if (searchTerms.length === 0 || matchingRows.length === 0) return matchingRows;
     const outlets = matchingRows.flatMap((row) => (row.kind === "location" ? row.outlets : []));
     return [{ key: "matches", kind: "matches", name: t("modes.editor.rowLabels.matches"), outlets }, ...matchingRows];
@@ -88,12 +87,12 @@ export function OutletPicker({ strips, header, footer, listRef }: OutletPickerPr
           <View style={styles.header}>
             {header}
             {strips.length >= MINIMUM_STRIPS_FOR_SEARCH && (
-              <SearchField label={t("modes.editor.search")} value={query} onChange={setQuery} />
+              <SearchField label={t("common.search.label")} value={query} onChange={setQuery} />
             )}
           </View>
         }
         ListEmptyComponent={
-          <EmptyState icon={SearchX} title={t("modes.editor.noMatches")} message={t("modes.editor.noMatchesHint")} />
+          <EmptyState icon={SearchX} title={t("common.search.emptyTitle")} message={t("common.search.emptyMessage")} />
         }
         ListFooterComponent={<View style={styles.footer}>{footer}</View>}
       />

@@ -32,20 +32,20 @@ export const PickerRowView = memo(function PickerRowView(props: PickerRowViewPro
   const fontScale = useFontScale();
   const outlet = row.kind === "outlet" ? row.outlets[0] : undefined;
   const FixedIcon = outlet ? outletIcons[outlet.icon] : row.kind === "matches" && Search;
-  const titleStyle = [styles.title, { flexBasis: MINIMUM_TITLE_WIDTHS[outlet ? "outlet" : "group"] }];
+  const titleStyle = [styles.title, { flexBasis: MINIMUM_TITLE_WIDTHS[outlet ? "outlet" : "group"] * fontScale }];
   const Chevron = row.isExpanded ? ChevronDown : ChevronLeft;
 
   const texts = (
     <View style={styles.texts}>
-      <Text variant={TITLE_VARIANTS[row.kind]}>{row.name}</Text>
+      <Text variant={TITLE_VARIANTS[row.kind]}>{isolateName(row.name)}</Text>
       {!outlet && summary !== "" && (
-        <Text variant="caption" color={colors.quiet}>
+        <Text variant="caption" color={colors.textSecondary}>
           {summary}
         </Text>
       )}
       {outlet?.protected && (
-        <Text variant="caption" color={choice === "off" ? colors.accent : colors.quiet}>
-          {t(choice === "off" ? "modes.editor.protectedSkipped" : "modes.editor.protected")}
+        <Text variant="caption" color={choice === "off" ? colors.accent : colors.textSecondary}>
+          {t(choice === "off" ? "modes.editor.protectedSkipped" : "strip.outlet.protected")}
         </Text>
       )}
     </View>
@@ -54,7 +54,7 @@ export const PickerRowView = memo(function PickerRowView(props: PickerRowViewPro
     <View style={[styles.row, styles[row.kind]]}>
       {row.isExpanded === undefined ? (
         <View style={titleStyle}>
-          {FixedIcon && <FixedIcon color={colors.quiet} size={18} />}
+          {FixedIcon && <FixedIcon color={colors.textSecondary} size={18} />}
           {texts}
         </View>
       ) : (
@@ -64,7 +64,7 @@ export const PickerRowView = memo(function PickerRowView(props: PickerRowViewPro
           onPress={() => onToggle(row)}
           style={({ pressed }) => [titleStyle, pressed && styles.pressed]}
         >
-          <Chevron color={colors.quiet} size={18} />
+          <Chevron color={colors.textSecondary} size={18} />
           {texts}
         </Pressable>
       )}
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   matches: { borderRadius: radii.md, backgroundColor: colors.surface },
   location: { marginTop: spacing.md, paddingStart: 0 },
   strip: { marginTop: spacing.xs, borderRadius: radii.md, backgroundColor: colors.surface },
-  outlet: { paddingVertical: 0 },
+  outlet: { paddingVertical: 2 },
   title: {
     // Takes all the spare width of a line that it shares with the choice.
     flexGrow: 1000,

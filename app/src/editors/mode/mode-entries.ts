@@ -4,7 +4,7 @@ import type { OutletDetails } from "../../state/live/strip-details";
 /** `omit` leaves the outlet out of the mode. */
 export type OutletChoice = Action | "omit";
 export type EntryIndex = ReadonlyMap<string, ModeEntry>;
-type OutletAddress = Pick<OutletDetails, "stripId" | "index">;
+type PickedOutlet = Pick<OutletDetails, "stripId" | "index">;
 
 function getOutletKey(stripId: string, outletIndex: number): string {
   return `${stripId}/${outletIndex}`;
@@ -14,12 +14,12 @@ export function indexEntries(entries: ModeEntry[]): Map<string, ModeEntry> {
   return new Map(entries.map((entry) => [getOutletKey(entry.stripId, entry.outletIndex), entry]));
 }
 
-export function getOutletChoice(entryIndex: EntryIndex, outlet: OutletAddress): OutletChoice {
+export function getOutletChoice(entryIndex: EntryIndex, outlet: PickedOutlet): OutletChoice {
   return entryIndex.get(getOutletKey(outlet.stripId, outlet.index))?.state ?? "omit";
 }
 
 /** Returns `entries` with `choice` applied to `outlets`, and every other entry unchanged. */
-export function applyChoice(entries: ModeEntry[], outlets: OutletAddress[], choice: OutletChoice): ModeEntry[] {
+export function applyChoice(entries: ModeEntry[], outlets: PickedOutlet[], choice: OutletChoice): ModeEntry[] {
   const entryIndex = indexEntries(entries);
   for (const { stripId, index } of outlets) {
     const key = getOutletKey(stripId, index);

@@ -1,3 +1,4 @@
+import type { Location } from "@qabas/contract";
 import { expect, test } from "vitest";
 import type { StripDetails } from "../../state/live/strip-details";
 import { getSearchTerms } from "../../text/search";
@@ -7,8 +8,7 @@ import { createPickerRows, getInitialExpansions } from "./picker-rows";
 const LOCATIONS = [
   { id: "shop", name: "المحل" },
   { id: "office", name: "المكتب" },
-  { id: null, name: "بدون موقع" },
-];
+] as Location[];
 
 function createStrip(name: string, locationId: string | null, outletNames = ["الإضاءة", "الثلاجة"]) {
   const outlets = outletNames.map((outletName, index) => ({

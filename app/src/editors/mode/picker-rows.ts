@@ -1,11 +1,12 @@
-import type { ModeEntry } from "@qabas/contract";
+import type { Location, ModeEntry } from "@qabas/contract";
+import { groupByLocation, NO_LOCATION_ID } from "../../screens/home/home-rows";
 import type { OutletDetails, StripDetails } from "../../state/live/strip-details";
+import { t } from "../../text/i18n";
 import { getMissingTerms } from "../../text/search";
 
 /** In an account with more strips than these, strips and then locations start collapsed. */
 const MAXIMUM_EXPANDED_STRIPS = 4;
 const MAXIMUM_LISTED_STRIPS = 12;
-const NO_LOCATION_KEY = "no-location";
 
 export interface PickerRow {
   key: string;
@@ -19,8 +20,7 @@ export interface PickerRow {
 
 interface PickerSource {
   strips: StripDetails[];
-  /** In display order. The one with a `null` id also takes strips whose location is not listed. */
-  locations: { id: string | null; name: string }[];
+  locations: Location[];
   searchTerms: string[];
   /** The rows that the owner expanded or collapsed, by key. */
   expansions: Partial<Record<string, boolean>>;
@@ -30,7 +30,7 @@ interface PickerSource {
 export function getInitialExpansions(strips: StripDetails[], entries: ModeEntry[]): PickerSource["expansions"] {
   const stripIds = new Set(entries.map((entry) => entry.stripId));
   if (stripIds.size > MAXIMUM_EXPANDED_STRIPS) return {};
-  const keys = strips.flatMap(({ id, locationId }) => (stripIds.has(id) ? [id, locationId ?? NO_LOCATION_KEY] : []));
+  const keys = strips.flatMap(({ id, locationId }) => (stripIds.has(id) ? [id, locationId ?? NO_LOCATION_ID] : []));
   return Object.fromEntries(keys.map((key) => [key, true]));
 }
 
@@ -42,8 +42,6 @@ function findMatchingOutlets(strip: StripDetails, searchTerms: string[]): Outlet
 
 /** Flattens locations, strips and outlets for a virtualised list. A search shows every match expanded. */
 export function createPickerRows({ strips, locations, searchTerms, expansions }: PickerSource): PickerRow[] {
-  const locationIds = new Set(locations.map((location) => location.id));
-
   function createGroup(row: PickerRow, startsExpanded: boolean, children: PickerRow[]): PickerRow[] {
     if (row.outlets.length === 0) return [];
     if (searchTerms.length > 0) return [row, ...children];
@@ -60,13 +58,12 @@ export function createPickerRows({ strips, locations, searchTerms, expansions }:
     );
   }
 
-  return locations.flatMap(({ id, name }) => {
+  return groupByLocation(strips, locations).flatMap((section) => {
+    const name = section.location?.name ?? t("common.noLocation");
     const missingTerms = getMissingTerms(searchTerms, name);
-    const stripRows = strips
-      .filter((strip) => (locationIds.has(strip.locationId) ? strip.locationId : null) === id)
-      .flatMap((strip) => createStripRows(strip, missingTerms));
+    const stripRows = section.strips.flatMap((strip) => createStripRows(strip, missingTerms));
     const outlets = stripRows.flatMap((row) => (row.kind === "strip" ? row.outlets : []));
-    const row: PickerRow = { key: id ?? NO_LOCATION_KEY, kind: "location", name, outlets };
+    const row: PickerRow = { key: section.id, kind: "location", name, outlets };
     return createGroup(row, strips.length <= MAXIMUM_LISTED_STRIPS, stripRows);
   });
 }

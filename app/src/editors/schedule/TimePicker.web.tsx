@@ -38,7 +38,7 @@ function TimePart({ label, value, onChange }: TimePickerProps): ReactElement {
         onBlur={() => /^\d$/.test(value) && onChange(`0${value}`)}
         style={[styles.digits, styles.input]}
       />
-      <Text aria-hidden variant="caption" color={colors.quiet} isCentered>
+      <Text aria-hidden variant="caption" color={colors.textSecondary} isCentered>
         {label}
       </Text>
     </View>
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: colors.border,
     borderRadius: radii.md,
-    backgroundColor: colors.well,
+    backgroundColor: colors.inputBackground,
     outlineColor: colors.link,
     textAlign: "center",
   },

@@ -1,6 +1,6 @@
-import { timerInputSchema, toAction } from "@qabas/contract";
+import { timerInputSchema, toAction, type Action } from "@qabas/contract";
 import TimerIcon from "lucide-react-native/icons/timer";
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
 import { getStrip, type StripDetails } from "../../state/strips-store";
@@ -25,11 +25,14 @@ interface TimerFormProps {
   onStarted?: () => void;
 }
 
+function getDefaultAction(stripId: string, outletIndex: number): Action {
+  return toAction(getStrip(stripId)?.outlets[outletIndex]?.state === "off");
+}
+
 export function TimerForm({ strip, outletIndex, hasActiveTimer, onStarted }: TimerFormProps): ReactElement {
   const { t } = useTranslation();
   const outletIndexes = [outletIndex];
-  // Read once, so that a report never changes the action under the user's thumb.
-  const [initialAction] = useState(() => toAction(getStrip(strip.id)?.outlets[outletIndex]?.state === "off"));
+  const [initialAction] = useState(() => getDefaultAction(strip.id, outletIndex));
   const form = useEditorForm({
     schema: timerFormSchema,
     defaultValues: { action: initialAction, minutes: "00:30" },
@@ -40,9 +43,15 @@ export function TimerForm({ strip, outletIndex, hasActiveTimer, onStarted }: Tim
         kind: "success",
         message: t("schedules.timer.started", { switching, duration: formatDuration(input.minutes) }),
       });
-      onStarted?.();
     },
+    onSaved: onStarted,
   });
+
+  // The default follows the selected outlet but not its reports, which could change it just before the press.
+  useEffect(() => {
+    if (form.getFieldMeta("action")?.isDirty) return;
+    form.setFieldValue("action", getDefaultAction(strip.id, outletIndex), { dontUpdateMeta: true });
+  }, [form, strip.id, outletIndex]);
 
   return (
     <form.AppForm>

@@ -17,7 +17,7 @@ export function DetailList({ details }: { details: Detail[] }): ReactElement {
       {details.map(({ label, value, trailing }, index) => (
         <View key={label} role="group" aria-label={label} style={[styles.row, index > 0 && styles.divided]}>
           <View style={styles.texts}>
-            <Text variant="caption" color={colors.quiet}>
+            <Text variant="caption" color={colors.textSecondary}>
               {label}
             </Text>
             <Text selectable testID="detail-value" style={styles.value}>

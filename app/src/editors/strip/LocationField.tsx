@@ -1,3 +1,4 @@
+import { isolateName } from "@qabas/contract";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -25,7 +26,7 @@ export function LocationField(): ReactElement {
             <Chip
               key={String(id)}
               role="radio"
-              label={name}
+              label={isolateName(name)}
               isSelected={choice.kind === "existing" && choice.id === id}
               onPress={() => handleChange({ kind: "existing", id })}
             />

@@ -20,7 +20,7 @@ export function AccountCard({ user, onEdit }: { user: User; onEdit: () => void }
         <Text variant="heading" numberOfLines={2}>
           {isolateName(user.displayName)}
         </Text>
-        <Text variant="caption" color={colors.quiet}>
+        <Text variant="caption" color={colors.textSecondary}>
           {isolateLeftToRight(user.email)}
         </Text>
       </View>
@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.pill,
-    backgroundColor: colors.well,
+    backgroundColor: colors.inputBackground,
   },
   texts: { flex: 1 },
 });

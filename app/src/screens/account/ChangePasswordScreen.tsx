@@ -26,8 +26,8 @@ export function ChangePasswordScreen(): ReactElement | null {
     async onSave(input) {
       await changePassword(input);
       showToast({ kind: "success", message: t("account.changePassword.saved") });
-      navigation.goBack();
     },
+    onSaved: navigation.goBack,
     describeFailure: (error) => describePasswordFailure(error, "currentPassword"),
   });
   if (!user) return null;

@@ -14,10 +14,8 @@ export function DisplayNameScreen(): ReactElement {
   const form = useEditorForm({
     schema: accountUpdateSchema,
     defaultValues: { displayName },
-    async onSave(update) {
-      await updateAccount(update);
-      navigation.goBack();
-    },
+    onSave: updateAccount,
+    onSaved: navigation.goBack,
   });
 
   return (

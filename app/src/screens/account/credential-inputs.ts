@@ -1,4 +1,5 @@
 import { ACCOUNT_LIMITS } from "@qabas/contract";
+import Mail from "lucide-react-native/icons/mail";
 import { hasErrorCode } from "../../api/api-error";
 import { describeError } from "../../text/error-text";
 import { t } from "../../text/i18n";
@@ -6,6 +7,8 @@ import type { InputProps } from "../../ui/Input";
 
 /** Password managers pair a password with the field marked as the username. */
 export const EMAIL_INPUT = {
+  label: t("account.email"),
+  icon: Mail,
   inputMode: "email",
   autoComplete: "email",
   textContentType: "username",

@@ -27,7 +27,7 @@ export function NotificationRow({ notification, nowMs }: NotificationRowProps): 
   function openStrip(): void {
     markNotificationRead(notification);
     if (strip) navigation.navigate("StripDetail", { stripId: strip.id }, { pop: true });
-    else showToast({ message: t("alerts.stripDeleted") });
+    else showToast({ message: t("strip.missing.toast") });
   }
 
   return (
@@ -38,9 +38,9 @@ export function NotificationRow({ notification, nowMs }: NotificationRowProps): 
       iconColor={severity === "warning" ? colors.error : colors.link}
       onPress={openStrip}
     >
-      <Text color={read ? colors.quiet : colors.text}>{body}</Text>
+      <Text color={read ? colors.textSecondary : colors.text}>{body}</Text>
       <View style={styles.footer}>
-        <Text variant="caption" color={colors.quiet}>
+        <Text variant="caption" color={colors.textSecondary}>
           {formatTime(createdAt, nowMs)}
         </Text>
         {!read && <Badge label={t("alerts.unread")} tone="on" />}

@@ -14,7 +14,7 @@ const APPEARANCES = {
   granted: { icon: BellRing, iconColor: colors.success, hintKey: "grantedHint" },
   undetermined: { icon: BellOff, iconColor: colors.accent, hintKey: "undeterminedHint" },
   denied: { icon: BellOff, iconColor: colors.error, hintKey: "historyHint" },
-  unsupported: { icon: BellOff, iconColor: colors.quiet, hintKey: "historyHint" },
+  unsupported: { icon: BellOff, iconColor: colors.textSecondary, hintKey: "historyHint" },
 } as const;
 
 /** The notification permission, and the way to grant it. */

@@ -24,7 +24,7 @@ export function ConsumptionScreen(): ReactElement {
       ) : (
         <EmptyState
           icon={ZapOff}
-          iconColor={colors.quiet}
+          iconColor={colors.textSecondary}
           title={t("errors.not_supported")}
           message={t("energy.notSupportedHint")}
         />

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
-import { LineChart } from "react-native-gifted-charts";
+// The package's index would bundle every kind of chart.
+import { LineChart } from "react-native-gifted-charts/dist/LineChart";
 import { Text } from "../../ui/Text";
 import { colors, spacing } from "../../ui/theme";
 import { SECTION_COUNT, type ChartModel } from "./chart-model";
@@ -100,7 +101,7 @@ function Plot({ model, width }: { model: ChartModel; width: number }): ReactElem
 function AxisLabel({ text, position }: { text: string; position: ViewStyle }): ReactElement {
   return (
     <View style={[styles.label, position]}>
-      <Text variant="caption" color={colors.quiet} isCentered allowFontScaling={false} style={styles.labelText}>
+      <Text variant="caption" color={colors.textSecondary} isCentered allowFontScaling={false} style={styles.labelText}>
         {text}
       </Text>
     </View>

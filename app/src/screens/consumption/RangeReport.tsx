@@ -21,6 +21,8 @@ import { createChartModel, formatPeriodDate } from "./chart-model";
 import { EnergyChart } from "./EnergyChart";
 
 const REFRESH_INTERVAL_MS = 10_000;
+/** Keeps a four-digit total and its unit on one line. */
+const MAXIMUM_TOTAL_FONT_SCALE = 1.25;
 
 interface RangeReportProps {
   strip: StripDetails;
@@ -56,18 +58,18 @@ function ReportContent({ strip, query }: RangeReportProps): ReactElement {
       <Card>
         <View>
           <Text variant="label">{`${chartModel.title} (${chartModel.unit})`}</Text>
-          <Text variant="caption" color={colors.quiet}>
+          <Text variant="caption" color={colors.textSecondary}>
             {chartModel.highestText}
           </Text>
         </View>
         <EnergyChart model={chartModel} />
         {chartModel.hasGap && (
-          <Text variant="caption" color={colors.quiet}>
+          <Text variant="caption" color={colors.textSecondary}>
             {t("energy.gapHint")}
           </Text>
         )}
       </Card>
-      {!strip.metersOutlets && <Notice message={t("energy.wholeStripOnly")} />}
+      {!strip.metersOutlets && <Notice message={t("strip.wholeStripMeter")} />}
       <TimeZoneNotice strip={strip} />
     </>
   );
@@ -84,17 +86,22 @@ function Totals({ report }: { report: EnergyReport }): ReactElement {
   return (
     <Card>
       <View accessible testID="energy-total">
-        <Text variant="caption" color={colors.quiet}>
+        <Text variant="caption" color={colors.textSecondary}>
           {joinDetails(t("energy.total"), first === last ? first : t("energy.dateRange", { first, last }))}
         </Text>
-        <Text variant="title" color={colors.accent} style={styles.total}>
+        <Text
+          variant="title"
+          color={colors.accent}
+          maxFontSizeMultiplier={MAXIMUM_TOTAL_FONT_SCALE}
+          style={styles.total}
+        >
           {formatKilowattHours(report.energyWh)}
         </Text>
       </View>
       <View style={styles.figures}>
         {powerFigures.map(({ id, watts }) => (
           <View key={id} accessible testID={`energy-${id}`} style={styles.figure}>
-            <Text variant="caption" color={colors.quiet}>
+            <Text variant="caption" color={colors.textSecondary}>
               {t(`energy.${id}`)}
             </Text>
             <Text variant="heading">{formatWatts(watts)}</Text>
@@ -110,10 +117,11 @@ const styles = StyleSheet.create({
   total: { fontSize: 32, lineHeight: 44 },
   figures: {
     flexDirection: "row",
+    flexWrap: "wrap",
     gap: spacing.md,
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  figure: { flex: 1 },
+  figure: { flexGrow: 1, minWidth: "45%" },
 });

@@ -5,22 +5,19 @@ import {
 } from "@react-navigation/material-top-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
+import { hasNativePager, pagerStyle } from "../../navigation/pager";
 import type { StripDetails } from "../../state/strips-store";
 import { colors, tones, typography } from "../../ui/theme";
 import { RangeReport } from "./RangeReport";
 
 const Tab = createMaterialTopTabNavigator<Record<EnergyRange, undefined>>();
 
-// The browser's pager lands on the wrong tab in a right-to-left layout.
-const hasNativePager = Platform.OS !== "web";
-
 const TAB_OPTIONS: MaterialTopTabNavigationOptions = {
   lazy: true,
   swipeEnabled: hasNativePager,
   animationEnabled: hasNativePager,
   tabBarActiveTintColor: colors.bright,
-  tabBarInactiveTintColor: colors.quiet,
+  tabBarInactiveTintColor: colors.textSecondary,
   tabBarLabelStyle: typography.label,
   tabBarPressColor: colors.surfacePressed,
   tabBarPressOpacity: 0.6,
@@ -32,7 +29,7 @@ const TAB_OPTIONS: MaterialTopTabNavigationOptions = {
 export function RangeTabs({ strip, outletIndex }: { strip: StripDetails; outletIndex: number | null }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Tab.Navigator backBehavior="none" screenOptions={TAB_OPTIONS}>
+    <Tab.Navigator backBehavior="none" style={pagerStyle} screenOptions={TAB_OPTIONS}>
       {ENERGY_RANGES.map((range) => (
         <Tab.Screen key={range} name={range} options={{ tabBarLabel: t(`energy.ranges.${range}`) }}>
           {() => <RangeReport strip={strip} query={{ range, outlet: outletIndex }} />}

@@ -23,7 +23,7 @@ import { LocationHeading } from "./LocationHeading";
 import { ModeBar } from "./ModeBar";
 import { StripCard } from "./StripCard";
 
-/** With fewer strips everything is in view, and search, folding and the offline filter would be clutter. */
+/** With fewer strips everything is in view, and search, collapsing and the offline filter would be clutter. */
 const LARGE_ACCOUNT_STRIP_COUNT = 6;
 
 export function HomeList({ strips, locations }: { strips: StripDetails[]; locations: Location[] }): ReactElement {
@@ -41,12 +41,12 @@ export function HomeList({ strips, locations }: { strips: StripDetails[]; locati
   if (isOfflineOnly && !hasOfflineFilter) setIsOfflineOnly(false);
 
   const sections = useMemo(() => groupByLocation(strips, locations), [strips, locations]);
-  const foldedSectionIds = useHomeStore((state) => state.foldedSectionIds);
-  const isFoldable = isLarge && sections.length > 1 && query === "" && !isOfflineOnly;
+  const collapsedSectionIds = useHomeStore((state) => state.collapsedSectionIds);
+  const isCollapsible = isLarge && sections.length > 1 && query === "" && !isOfflineOnly;
   const rows = buildHomeRows(sections, {
     query,
     allowedStripIds: isOfflineOnly ? offlineStripIds : null,
-    foldedSectionIds: isFoldable ? foldedSectionIds : [],
+    collapsedSectionIds: isCollapsible ? collapsedSectionIds : [],
     columnCount,
   });
 
@@ -64,8 +64,8 @@ export function HomeList({ strips, locations }: { strips: StripDetails[]; locati
           <LocationHeading
             section={row.section}
             isOnlySection={sections.length === 1}
-            isFoldable={isFoldable}
-            isFolded={row.isFolded}
+            isCollapsible={isCollapsible}
+            isCollapsed={row.isCollapsed}
             isComplete={row.isComplete}
           />
         );
@@ -87,7 +87,7 @@ export function HomeList({ strips, locations }: { strips: StripDetails[]; locati
       {hasOfflineFilter && (
         <View style={styles.row}>
           <Chip
-            label={t("home.search.offlineOnly", { total: offlineStripIds.length })}
+            label={t("home.offlineOnly", { total: offlineStripIds.length })}
             icon={WifiOff}
             isSelected={isOfflineOnly}
             onPress={() => setIsOfflineOnly(!isOfflineOnly)}
@@ -100,7 +100,7 @@ export function HomeList({ strips, locations }: { strips: StripDetails[]; locati
     <>
       {isLarge && (
         <View style={[columnStyles.wide, styles.search]}>
-          <SearchField label={t("home.search.label")} value={typedQuery} onChange={changeQuery} />
+          <SearchField label={t("common.search.label")} value={typedQuery} onChange={changeQuery} />
         </View>
       )}
       <FlatList
@@ -115,7 +115,7 @@ export function HomeList({ strips, locations }: { strips: StripDetails[]; locati
         contentContainerStyle={listContentStyles.wide}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <EmptyState icon={SearchX} title={t("home.search.emptyTitle")} message={t("home.search.emptyMessage")} />
+          <EmptyState icon={SearchX} title={t("common.search.emptyTitle")} message={t("common.search.emptyMessage")} />
         }
         ListFooterComponent={query === "" ? HomeLinks : null}
       />
@@ -130,7 +130,7 @@ function HomeLinks(): ReactElement {
   return (
     <View style={styles.links}>
       <Button
-        label={t("home.manageLocations")}
+        label={t("locations.title")}
         icon={MapPin}
         tone="surface"
         isCompact

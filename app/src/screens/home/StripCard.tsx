@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { useAppNavigation } from "../../navigation/routes";
 import { useStrip } from "../../state/strips-store";
 import { t } from "../../text/i18n";
-import { useFontScale } from "../../ui/metrics";
+import { useFontScale, useScaledHeight } from "../../ui/metrics";
 import { RaisedKey } from "../../ui/RaisedKey";
 import { Spinner } from "../../ui/Spinner";
 import { Text } from "../../ui/Text";
@@ -17,6 +17,8 @@ import { formatReading, useStripStatus } from "../strip/strip-text";
 
 const CARD_HEIGHT = 144;
 const NARROW_CARD_HEIGHT = 164;
+/** The padding, the outlet marks and the key's edge. */
+const NON_TEXT_HEIGHT = 54;
 /** Below this width, the outlet count and the watts do not fit on one line. */
 const NARROW_CARD_WIDTH = 168;
 const STATUS_ICONS = { online: Wifi, offline: WifiOff, stale: Clock };
@@ -48,13 +50,15 @@ function StripKey({ strip, width }: { strip: Strip; width: number }): ReactEleme
   const StatusIcon = STATUS_ICONS[status.kind];
   const hasShortStatus = status.kind === "online";
   const isNarrow = width / fontScale < NARROW_CARD_WIDTH;
+  const baseHeight = isNarrow ? NARROW_CARD_HEIGHT : CARD_HEIGHT;
+  const height = useScaledHeight(baseHeight, baseHeight - NON_TEXT_HEIGHT);
   return (
     <RaisedKey
       testID="strip-card"
       label={[strip.name, status.text, summary.text, reading].filter(Boolean).join("، ")}
       tone={summary.tone}
       width={width}
-      height={(isNarrow ? NARROW_CARD_HEIGHT : CARD_HEIGHT) * fontScale}
+      height={height}
       contentStyle={styles.face}
       onPress={() => navigation.navigate("StripDetail", { stripId: strip.id })}
     >

@@ -8,11 +8,11 @@ import { ErrorState } from "../../ui/ErrorState";
 import { Shimmer } from "../../ui/Shimmer";
 
 /** Stands in for the strips until they arrive, on a phone that has no cache. */
-export function StripsPlaceholder(): ReactElement {
+export function StripsPlaceholder({ shape = "tiles" }: { shape?: "rows" | "tiles" }): ReactElement {
   const { t } = useTranslation();
   const status = useConnectionStatus();
   const { error } = useLocations();
   if (status === "noNetwork" || status === "interrupted")
     return <ErrorState message={t("errors.network")} onRetry={reconnect} />;
-  return error ? <ErrorState message={describeError(error)} onRetry={reconnect} /> : <Shimmer shape="tiles" />;
+  return error ? <ErrorState message={describeError(error)} onRetry={reconnect} /> : <Shimmer shape={shape} />;
 }

@@ -24,7 +24,7 @@ function describeRows(view: Partial<Parameters<typeof buildHomeRows>[1]>) {
   const rows = buildHomeRows(sections, {
     query: "",
     allowedStripIds: null,
-    foldedSectionIds: [],
+    collapsedSectionIds: [],
     columnCount: 2,
     ...view,
   });
@@ -43,8 +43,13 @@ test("sections follow the locations' order, skip empty ones and end with the una
   ]);
 });
 
-test("a folded section keeps its heading only", () => {
-  expect(describeRows({ foldedSectionIds: ["جدة", "no-location"] })).toEqual(["جدة", "دبي", ["مكتب 4"], "no-location"]);
+test("a collapsed section keeps its heading only", () => {
+  expect(describeRows({ collapsedSectionIds: ["جدة", "no-location"] })).toEqual([
+    "جدة",
+    "دبي",
+    ["مكتب 4"],
+    "no-location",
+  ]);
 });
 
 test("a location's name finds all its strips", () => {

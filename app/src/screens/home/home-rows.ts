@@ -3,6 +3,8 @@ import type { OutletAddress } from "../../state/outlet-editor-store";
 import type { StripDetails } from "../../state/strips-store";
 import { getMissingTerms, getSearchTerms } from "../../text/search";
 
+export const NO_LOCATION_ID = "no-location";
+
 export interface HomeSection {
   id: string;
   /** `null` for the strips without a location. */
@@ -11,7 +13,7 @@ export interface HomeSection {
 }
 
 export type HomeRow = { key: string } & (
-  | { kind: "section"; section: HomeSection; isFolded: boolean; isComplete: boolean }
+  | { kind: "section"; section: HomeSection; isCollapsed: boolean; isComplete: boolean }
   | { kind: "strips"; stripIds: string[] }
   | ({ kind: "outlet" } & OutletAddress)
 );
@@ -20,7 +22,7 @@ interface HomeView {
   query: string;
   /** Shows these strips only; `null` shows all. */
   allowedStripIds: string[] | null;
-  foldedSectionIds: string[];
+  collapsedSectionIds: string[];
   columnCount: number;
 }
 
@@ -34,7 +36,7 @@ export function groupByLocation(strips: StripDetails[], locations: Location[]): 
   const sectionsById = new Map<string | null, HomeSection>(
     locations.map((location) => [location.id, { id: location.id, location, strips: [] }]),
   );
-  const unassigned: HomeSection = { id: "no-location", location: null, strips: [] };
+  const unassigned: HomeSection = { id: NO_LOCATION_ID, location: null, strips: [] };
   for (const strip of strips) (sectionsById.get(strip.locationId) ?? unassigned).strips.push(strip);
   return [...sectionsById.values(), unassigned].filter((section) => section.strips.length > 0);
 }
@@ -79,15 +81,15 @@ export function buildHomeRows(sections: HomeSection[], view: HomeView): HomeRow[
       .map(({ id }) => id)
       .filter((id) => isAllowed(id) && (matches?.stripIds.has(id) ?? true));
     if (stripIds.length === 0) continue;
-    const isFolded = view.foldedSectionIds.includes(section.id);
+    const isCollapsed = view.collapsedSectionIds.includes(section.id);
     rows.push({
       kind: "section",
       key: section.id,
       section,
-      isFolded,
+      isCollapsed,
       isComplete: stripIds.length === section.strips.length,
     });
-    if (isFolded) continue;
+    if (isCollapsed) continue;
     for (let index = 0; index < stripIds.length; index += view.columnCount) {
       rows.push({
         kind: "strips",

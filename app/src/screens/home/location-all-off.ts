@@ -1,5 +1,5 @@
-import { isolateName, type Location } from "@qabas/contract";
-import { runLocationAllOff } from "../../state/run-actions";
+import { isolateName } from "@qabas/contract";
+import { runLocationAllOff, type RunSubject } from "../../state/run-actions";
 import { getStrip, type StripDetails } from "../../state/strips-store";
 import { t } from "../../text/i18n";
 import { requestConfirmation } from "../../ui/confirm";
@@ -13,13 +13,13 @@ function describeEffect(strips: StripDetails[]): string {
   const sentences = [
     t("home.allOff.outlets", { count: outlets.length - protectedCount }),
     protectedCount > 0 && t("home.allOff.protected", { count: protectedCount }),
-    offlineCount > 0 && t("home.allOff.offline", { strips: t("home.offlineStrips", { count: offlineCount }) }),
+    offlineCount > 0 && t("home.allOff.offline", { count: offlineCount }),
   ];
   return sentences.filter(Boolean).join(" ");
 }
 
 /** Asks first, saying how many outlets go off and how many do not. */
-export async function confirmLocationAllOff(location: Location, strips: StripDetails[]): Promise<void> {
+export async function confirmLocationAllOff(location: RunSubject, strips: StripDetails[]): Promise<void> {
   const isConfirmed = await requestConfirmation({
     title: t("home.allOff.title", { name: isolateName(location.name) }),
     message: describeEffect(strips),

@@ -25,7 +25,7 @@ export function LocationRow({ name, stripCount, onPress }: LocationRowProps): Re
         <Text variant="label" numberOfLines={2}>
           {isolateName(name)}
         </Text>
-        <Text variant="caption" color={colors.quiet} numberOfLines={1}>
+        <Text variant="caption" color={colors.textSecondary} numberOfLines={1}>
           {t("locations.stripCount", { count: stripCount })}
         </Text>
       </View>

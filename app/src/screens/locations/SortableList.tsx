@@ -10,11 +10,11 @@ import Animated, {
   type SharedValue,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { useFontScale } from "../../ui/metrics";
+import { useScaledHeight } from "../../ui/metrics";
 import { colors, radii, sizes, spacing } from "../../ui/theme";
 import { moveItem } from "./move-item";
 
-const ROW_HEIGHT = 76;
+const ROW_HEIGHT = 84;
 const ROW_GAP = spacing.sm;
 const SLIDE_ANIMATION = { duration: 160 };
 
@@ -30,7 +30,7 @@ export function SortableList<Item extends { id: string }>({
   renderItem,
   onMove,
 }: SortableListProps<Item>): ReactElement {
-  const rowPitch = ROW_HEIGHT * useFontScale() + ROW_GAP;
+  const rowPitch = useScaledHeight(ROW_HEIGHT, ROW_HEIGHT - 2 * spacing.sm) + ROW_GAP;
   const shownIds = useSharedValue(items.map(({ id }) => id));
 
   useEffect(() => shownIds.set(items.map(({ id }) => id)), [items, shownIds]);
@@ -97,7 +97,7 @@ function SortableRow({ id, index, rowPitch, shownIds, onMove, children }: Sortab
     <Animated.View role="listitem" style={[styles.row, { height: rowPitch - ROW_GAP }, positionStyle]}>
       <GestureDetector gesture={dragGesture}>
         <View aria-hidden collapsable={false} style={styles.handle} testID="drag-handle">
-          <GripVertical color={colors.quiet} size={sizes.icon} />
+          <GripVertical color={colors.textSecondary} size={sizes.icon} />
         </View>
       </GestureDetector>
       {children}

@@ -5,9 +5,10 @@ import { usePairingFlow, type PairingStep } from "../../state/pairing-flow";
 import { useAppNavigation, useRouteParams } from "../../navigation/routes";
 import type { PairingTarget } from "../../services/pairing-service";
 import type { WifiDetails } from "../../services/pairing/wifi-details";
-import { useStripDetails } from "../../state/strips-store";
+import { useStripDetails, type StripDetails } from "../../state/strips-store";
 import { Screen } from "../../ui/Screen";
 import { showToast } from "../../ui/toast";
+import { MissingStripScreen } from "../strip/MissingStripScreen";
 import { FailureStep } from "./FailureStep";
 import { GuideStep } from "./GuideStep";
 import { IdentifyStep } from "./IdentifyStep";
@@ -20,9 +21,14 @@ import { WifiStep } from "./WifiStep";
 
 /** With the route's `stripId`, it changes that strip's Wi-Fi, and skips the first and last steps. */
 export function AddStripScreen(): ReactElement {
+  const { stripId } = useRouteParams<"AddStrip">();
+  const ownStrip = useStripDetails(stripId ?? "");
+  return stripId && !ownStrip ? <MissingStripScreen /> : <PairingSteps ownStrip={ownStrip} />;
+}
+
+function PairingSteps({ ownStrip }: { ownStrip: StripDetails | undefined }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const ownStrip = useStripDetails(useRouteParams<"AddStrip">().stripId ?? "");
   const isChangingWifi = ownStrip !== undefined;
   const firstStep: PairingStep = ownStrip
     ? { name: "guide", target: { protocol: ownStrip.protocol, serial: ownStrip.serial } }

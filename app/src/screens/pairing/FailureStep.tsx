@@ -72,7 +72,7 @@ export function FailureStep({ flow, failure, wifi, firstStep }: FailureStepProps
         <Text variant="heading" isCentered>
           {title}
         </Text>
-        <Text color={colors.quiet} isCentered>
+        <Text color={colors.textSecondary} isCentered>
           {message}
         </Text>
       </View>

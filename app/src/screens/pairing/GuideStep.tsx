@@ -15,6 +15,7 @@ import { SectionHeading } from "../../ui/SectionHeading";
 import { Text } from "../../ui/Text";
 import { TextButton } from "../../ui/TextButton";
 import { colors, spacing } from "../../ui/theme";
+import { LITERAL_INPUT } from "./literal-input";
 
 const guideFormSchema = z.object({ hotspotName: z.string().overwrite(normalizeTypedInput).pipe(ssidSchema) });
 
@@ -58,12 +59,10 @@ export function GuideStep({ flow, target }: { flow: PairingFlow; target: Pairing
       <form.AppField name="hotspotName">
         {(field) => (
           <field.TextField
+            {...LITERAL_INPUT}
             label={t("pairing.guide.hotspotName")}
             hint={t("pairing.guide.hotspotNameHint")}
             isLeftToRight
-            autoCapitalize="none"
-            autoComplete="off"
-            autoCorrect={false}
             enterKeyHint="next"
           />
         )}

@@ -10,6 +10,7 @@ import { RaisedKey } from "../../ui/RaisedKey";
 import { SectionHeading } from "../../ui/SectionHeading";
 import { Text } from "../../ui/Text";
 import { colors } from "../../ui/theme";
+import { LITERAL_INPUT } from "./literal-input";
 import { SerialScanner } from "./SerialScanner";
 
 const FAMILY_KEY_HEIGHT = 76;
@@ -36,12 +37,11 @@ export function IdentifyStep({ serial = "", onSelect }: IdentifyStepProps): Reac
       <form.AppField name="serial">
         {(field) => (
           <field.TextField
+            {...LITERAL_INPUT}
             label={t("pairing.identify.serial")}
             placeholder={t("pairing.identify.serialPlaceholder")}
             isLeftToRight
             autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
             enterKeyHint="next"
           />
         )}
@@ -60,7 +60,7 @@ export function IdentifyStep({ serial = "", onSelect }: IdentifyStepProps): Reac
             onPress={() => onSelect({ protocol })}
           >
             <Text variant="label">{t(`pairing.families.${protocol}`)}</Text>
-            <Text variant="caption" color={colors.quiet} isCentered>
+            <Text variant="caption" color={colors.textSecondary} isCentered>
               {t(`pairing.familyExamples.${protocol}`)}
             </Text>
           </RaisedKey>

@@ -18,6 +18,7 @@ const namingFormSchema = stripInputSchema
   .pick({ name: true })
   .extend({ location: locationChoiceSchema, shouldAddAnother: z.boolean() });
 type NamingInput = z.infer<typeof namingFormSchema>;
+type NamingResult = { strip: Strip; shouldAddAnother: boolean } | { error: unknown };
 
 interface NamingStepProps {
   flow: PairingFlow;
@@ -32,7 +33,7 @@ export function NamingStep({ flow, step, previousStrip, onAddAnother }: NamingSt
   const navigation = useAppNavigation();
   useEffect(() => announceMessage(t("pairing.naming.connected")), [t]);
 
-  async function saveStrip({ name, location, shouldAddAnother }: NamingInput): Promise<void> {
+  async function saveStrip({ name, location, shouldAddAnother }: NamingInput): Promise<NamingResult> {
     try {
       const strip = await claimStrip({
         pairingId: step.pairingId,
@@ -40,13 +41,18 @@ export function NamingStep({ flow, step, previousStrip, onAddAnother }: NamingSt
         locationId: await resolveLocationId(location),
         timeZone: getCalendars()[0].timeZone ?? "UTC",
       });
-      if (shouldAddAnother) onAddAnother(strip);
-      else navigation.replace("StripDetail", { stripId: strip.id });
+      return { strip, shouldAddAnother };
     } catch (error) {
-      // The form shows a failure that another save can overcome. These two end the pairing.
+      // The form shows a failure that another save can overcome. A pairing error ends the pairing.
       if (!toPairingError(error)) throw error;
-      flow.showStep({ name: "failed", target: step.target, isManual: step.isManual, error });
+      return { error };
     }
+  }
+
+  function leaveStep(result: NamingResult): void {
+    if ("error" in result) flow.showStep({ name: "failed", target: step.target, isManual: step.isManual, ...result });
+    else if (result.shouldAddAnother) onAddAnother(result.strip);
+    else navigation.replace("StripDetail", { stripId: result.strip.id });
   }
 
   const defaultValues: NamingInput = {
@@ -54,7 +60,7 @@ export function NamingStep({ flow, step, previousStrip, onAddAnother }: NamingSt
     location: { kind: "existing", id: previousStrip?.locationId ?? null },
     shouldAddAnother: previousStrip !== null,
   };
-  const form = useEditorForm({ schema: namingFormSchema, defaultValues, onSave: saveStrip });
+  const form = useEditorForm({ schema: namingFormSchema, defaultValues, onSave: saveStrip, onSaved: leaveStep });
   return (
     <>
       <Notice kind="success" message={t("pairing.naming.connected")} />

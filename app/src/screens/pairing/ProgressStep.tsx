@@ -40,14 +40,14 @@ export function ProgressStep({ step: { stage, deadline }, onCancel }: ProgressSt
   return (
     <>
       <SectionHeading title={t("pairing.progress.title")} />
-      <Text color={colors.quiet}>{t("pairing.progress.hint")}</Text>
+      <Text color={colors.textSecondary}>{t("pairing.progress.hint")}</Text>
       {STAGES.map(({ name, icon }, index) => (
         <ListRow
           key={name}
           title={t(`pairing.progress.${name}`)}
-          titleColor={index > currentIndex ? colors.quiet : colors.text}
+          titleColor={index > currentIndex ? colors.textSecondary : colors.text}
           icon={icon}
-          iconColor={name === stage ? colors.accent : colors.quiet}
+          iconColor={name === stage ? colors.accent : colors.textSecondary}
           trailing={name === stage ? <Spinner /> : index < currentIndex && doneMark}
         >
           {name === stage && deadline !== undefined && (

@@ -7,12 +7,12 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, Platform, StyleSheet, View } from "react-native";
 import { ButtonRow } from "../../ui/ButtonRow";
-import { useFontScale } from "../../ui/metrics";
+import { useScaledHeight } from "../../ui/metrics";
 import { Notice } from "../../ui/Notice";
 import { RaisedKey } from "../../ui/RaisedKey";
 import { Text } from "../../ui/Text";
 import { TextButton } from "../../ui/TextButton";
-import { colors, radii, spacing, tones } from "../../ui/theme";
+import { colors, radii, spacing, tones, typography } from "../../ui/theme";
 import { prepareQrDecoder } from "./qr-decoder";
 
 const SCAN_KEY_HEIGHT = 168;
@@ -24,7 +24,7 @@ type ScannerState = "idle" | "scanning" | "unknownCode" | "cameraDenied" | "came
 export function SerialScanner({ onScan }: { onScan: (serial: string) => void }): ReactElement {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const fontScale = useFontScale();
+  const keyHeight = useScaledHeight(SCAN_KEY_HEIGHT, typography.heading.lineHeight + 2 * typography.caption.lineHeight);
   const [state, setState] = useState<ScannerState>("idle");
 
   async function startCamera(): Promise<void> {
@@ -61,7 +61,7 @@ export function SerialScanner({ onScan }: { onScan: (serial: string) => void }):
       <RaisedKey
         label={t("pairing.identify.scan")}
         tone="primary"
-        height={SCAN_KEY_HEIGHT * fontScale}
+        height={keyHeight}
         contentStyle={styles.scanKey}
         onPress={startCamera}
       >
@@ -91,7 +91,7 @@ export function SerialScanner({ onScan }: { onScan: (serial: string) => void }):
       {state === "unknownCode" ? (
         <Notice kind="error" message={t("pairing.identify.unknownCode")} />
       ) : (
-        <Text color={colors.quiet} isCentered>
+        <Text color={colors.textSecondary} isCentered>
           {t("pairing.identify.aim")}
         </Text>
       )}
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     overflow: "hidden",
     borderRadius: radii.md,
-    backgroundColor: colors.well,
+    backgroundColor: colors.inputBackground,
   },
   viewfinder: { height: "72%", aspectRatio: 1, borderWidth: 3, borderColor: colors.accent, borderRadius: radii.lg },
 });

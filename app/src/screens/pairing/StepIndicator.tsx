@@ -26,7 +26,7 @@ export function StepIndicator({ stepName }: { stepName: PairingStep["name"] }): 
       {STEP_KEYS.map((key, index) => (
         <View key={key} style={styles.step}>
           <View style={[styles.bar, index <= currentIndex && styles.reachedBar]} />
-          <Text variant="caption" color={index === currentIndex ? colors.accent : colors.quiet}>
+          <Text variant="caption" color={index === currentIndex ? colors.accent : colors.textSecondary}>
             {t(`pairing.steps.${key}`)}
           </Text>
         </View>

@@ -10,9 +10,7 @@ import type { PairingFlow } from "../../state/pairing-flow";
 import { Notice } from "../../ui/Notice";
 import { SectionHeading } from "../../ui/SectionHeading";
 import { TextButton } from "../../ui/TextButton";
-
-/** The keyboard must not alter what is typed, and a password manager must not offer the account's login. */
-const LITERAL_INPUT = { autoCapitalize: "none", autoComplete: "off", autoCorrect: false, spellCheck: false } as const;
+import { LITERAL_INPUT } from "./literal-input";
 
 interface WifiStepProps {
   flow: PairingFlow;

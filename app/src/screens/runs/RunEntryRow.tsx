@@ -7,7 +7,7 @@ import Shield from "lucide-react-native/icons/shield";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useIsLive } from "../../state/connection-store";
 import { isFailedEntry } from "../../state/live/run-results";
 import { useLocationName } from "../../state/locations-store";
@@ -16,10 +16,10 @@ import { joinDetails } from "../../text/format";
 import { Badge } from "../../ui/Badge";
 import { ListRow } from "../../ui/ListRow";
 import { Text } from "../../ui/Text";
-import { colors } from "../../ui/theme";
+import { colors, spacing } from "../../ui/theme";
 
 const RESULT_ICONS = {
-  pending: { icon: Hourglass, iconColor: colors.quiet },
+  pending: { icon: Hourglass, iconColor: colors.textSecondary },
   acked: { icon: Check, iconColor: colors.success },
   failed: { icon: CircleX, iconColor: colors.error },
   timeout: { icon: ClockAlert, iconColor: colors.error },
@@ -44,7 +44,6 @@ export const RunEntryRow = memo(function RunEntryRow({ entry }: { entry: RunEntr
       title={isolateName(outlet.name)}
       // The reason for a failure names the strip itself.
       subtitle={joinDetails(locationName && isolateName(locationName), !isFailed && joinDetails(stripName, result))}
-      trailing={(isFailed || entry.result === "protected") && <LastState entry={entry} />}
       {...RESULT_ICONS[entry.result]}
     >
       {isFailed && (
@@ -52,19 +51,22 @@ export const RunEntryRow = memo(function RunEntryRow({ entry }: { entry: RunEntr
           {result}
         </Text>
       )}
+      {(isFailed || entry.result === "protected") && <LastState entry={entry} />}
     </ListRow>
   );
 });
 
-/** A timeout only means "not confirmed", so the strip's latest word says whether the outlet stayed on. */
+/** A timeout only means "not confirmed", so the last reported state says whether the outlet stayed on. */
 function LastState({ entry }: { entry: RunEntry }): ReactElement | null {
   const { t } = useTranslation();
   const isLive = useIsLive();
   const state = useStrip(entry.stripId)?.outlets[entry.outletIndex]?.state ?? "unknown";
   if (!isLive || state === "unknown") return null;
   return (
-    <View>
+    <View style={styles.lastState}>
       <Badge label={t(`runs.lastState.${state}`)} tone={state} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ lastState: { paddingTop: spacing.xs } });

@@ -26,7 +26,7 @@ export function RunNotices(): ReactElement[] {
             <IconButton
               label={t("runs.notice.dismiss", { name: run.name })}
               icon={X}
-              color={colors.quiet}
+              color={colors.textSecondary}
               onPress={() => dismissRunNotice(run.id)}
             />
           </View>

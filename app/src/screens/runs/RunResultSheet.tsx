@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import { useIsLive } from "../../state/connection-store";
 import { needsAttention } from "../../state/live/run-notices";
 import { isFailedEntry } from "../../state/live/run-results";
-import { retryRun } from "../../state/run-actions";
 import { closeRunResult, isStoredRun, isUndecided, useOpenRun, type RunRequest } from "../../state/runs-store";
 import { useServerTimeMs } from "../../state/server-time";
 import { formatTime } from "../../text/format";
@@ -17,6 +16,7 @@ import { Sheet } from "../../ui/Sheet";
 import { Spinner } from "../../ui/Spinner";
 import { Text } from "../../ui/Text";
 import { colors, spacing } from "../../ui/theme";
+import { RetryButton } from "./RetryButton";
 import { describeRequestFailure, describeRunProgress, describeRunTitle } from "./run-text";
 import { RunEntryRow } from "./RunEntryRow";
 
@@ -59,7 +59,7 @@ function OpenSheet({ run }: { run: Run | RunRequest }): ReactElement {
   function renderRow({ item: row }: { item: ResultRow }): ReactElement {
     if (typeof row !== "string") return <RunEntryRow entry={row} />;
     return (
-      <Text variant="smallLabel" color={colors.quiet} role="heading" aria-level={2}>
+      <Text variant="smallLabel" color={colors.textSecondary} role="heading" aria-level={2}>
         {t(`runs.headings.${row}`)}
       </Text>
     );
@@ -77,13 +77,7 @@ function OpenSheet({ run }: { run: Run | RunRequest }): ReactElement {
       }}
       footer={
         <ButtonRow>
-          {isFinal && hasProblem && (
-            <Button
-              label={t(isStoredRun(run) ? "runs.retryRest" : "common.retry")}
-              isDisabled={!isLive}
-              onPress={() => retryRun(run)}
-            />
-          )}
+          {isFinal && hasProblem && <RetryButton run={run} />}
           <Button label={t("common.done")} tone={isFinal ? "success" : "off"} onPress={closeRunResult} />
         </ButtonRow>
       }

@@ -1,4 +1,4 @@
-import { isolateName, type Run } from "@qabas/contract";
+import { type Run } from "@qabas/contract";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -10,6 +10,7 @@ import { useServerTimeMs } from "../../state/server-time";
 import { useStripList, type StripDetails } from "../../state/strips-store";
 import { formatTime, joinDetails } from "../../text/format";
 import { t } from "../../text/i18n";
+import { listOutletNames } from "../../text/schedule-text";
 import type { IconComponent } from "../../ui/icons";
 import { ListRow } from "../../ui/ListRow";
 import { Text } from "../../ui/Text";
@@ -27,12 +28,12 @@ function getRunIcon(run: Run | RunRequest): { icon: IconComponent; iconColor: st
 
 function describeFailedOutlets(run: Run, strips: StripDetails[]): string | undefined {
   const failures = run.entries.filter(isFailedEntry);
-  const names = failures
+  const outlets = failures
     .slice(0, NAMED_OUTLET_COUNT)
-    .flatMap(({ stripId, outletIndex }) => strips.find(({ id }) => id === stripId)?.outlets[outletIndex]?.name ?? []);
-  if (names.length === 0) return undefined;
-  const key = failures.length > names.length ? "unappliedAndMore" : "unapplied";
-  return t(`runs.notice.${key}`, { names: names.map(isolateName).join("، ") });
+    .flatMap(({ stripId, outletIndex }) => strips.find(({ id }) => id === stripId)?.outlets[outletIndex] ?? []);
+  if (outlets.length === 0) return undefined;
+  const key = failures.length > outlets.length ? "unappliedAndMore" : "unapplied";
+  return t(`runs.notice.${key}`, { names: listOutletNames(outlets) });
 }
 
 /** One run in a line or two, naming the outlets that failed. A press opens its whole result. */
@@ -53,7 +54,7 @@ export function RunSummaryRow({ run, trailing }: { run: Run | RunRequest; traili
       {...getRunIcon(run)}
     >
       {failedOutlets !== undefined && (
-        <Text variant="caption" color={colors.error} numberOfLines={2}>
+        <Text variant="caption" color={colors.error}>
           {failedOutlets}
         </Text>
       )}

@@ -12,7 +12,7 @@ import { colors, spacing } from "../../ui/theme";
 export function FiringResultLine({ result, time }: { result: FiringResult; time: string }): ReactElement {
   const { t } = useTranslation();
   const hasFailed = isFailedFiring(result);
-  const color = hasFailed ? colors.error : colors.quiet;
+  const color = hasFailed ? colors.error : colors.textSecondary;
   const Icon = hasFailed ? CircleAlert : result === "ok" ? Check : Shield;
   return (
     <View style={styles.line}>

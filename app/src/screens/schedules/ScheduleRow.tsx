@@ -45,9 +45,9 @@ export function ScheduleRow({ schedule, strip, onPress }: ScheduleRowProps): Rea
     <ListRow
       testID="schedule-row"
       title={joinDetails(isolateLeftToRight(schedule.time), describeSwitching(schedule, strip.outlets))}
-      titleColor={enabled ? colors.text : colors.quiet}
+      titleColor={enabled ? colors.text : colors.textSecondary}
       icon={ACTION_ICONS[action]}
-      iconColor={enabled && action === "on" ? colors.accent : colors.quiet}
+      iconColor={enabled && action === "on" ? colors.accent : colors.textSecondary}
       onPress={onPress}
       trailing={
         <Switch
@@ -58,8 +58,8 @@ export function ScheduleRow({ schedule, strip, onPress }: ScheduleRowProps): Rea
         />
       }
     >
-      <Text color={enabled ? colors.text : colors.quiet}>{describeDays(schedule.days)}</Text>
-      <Text variant="caption" color={colors.quiet}>
+      <Text color={enabled ? colors.text : colors.textSecondary}>{describeDays(schedule.days)}</Text>
+      <Text variant="caption" color={colors.textSecondary}>
         {nextRunAt
           ? t("schedules.nextRun", { time: formatRun(nextRunAt, schedule.nextRunUtcOffsetMinutes) })
           : t("schedules.disabled")}

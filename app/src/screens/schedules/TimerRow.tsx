@@ -43,7 +43,7 @@ export function TimerRow({ timer, strip }: { timer: Timer; strip: StripDetails }
       title={switching}
       subtitle={timer.result ? undefined : runTime}
       icon={TimerIcon}
-      iconColor={isActive ? colors.accent : colors.quiet}
+      iconColor={isActive ? colors.accent : colors.textSecondary}
       trailing={
         isActive && (
           <Button
@@ -72,7 +72,7 @@ function Countdown({ runAt }: { runAt: string }): ReactElement {
   const dueText = t(useIsLive() ? "common.working" : "schedules.timer.resultUnknown");
   return (
     <Text role="timer" variant="smallLabel" color={colors.accent}>
-      {remainingMs > 0 ? t("schedules.timer.remaining", { countdown: formatCountdown(remainingMs) }) : dueText}
+      {remainingMs > 0 ? t("common.remaining", { countdown: formatCountdown(remainingMs) }) : dueText}
     </Text>
   );
 }

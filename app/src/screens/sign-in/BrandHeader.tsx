@@ -33,7 +33,7 @@ export function BrandHeader(): ReactElement {
       <Text variant="title" role="heading" color={colors.bright} isCentered style={styles.name}>
         {t("common.appName")}
       </Text>
-      <Text color={colors.quiet} isCentered>
+      <Text color={colors.textSecondary} isCentered>
         {t("account.tagline")}
       </Text>
     </View>

@@ -1,5 +1,4 @@
 import { resetCodeRequestSchema } from "@qabas/contract";
-import Mail from "lucide-react-native/icons/mail";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { hasErrorCode } from "../../api/api-error";
@@ -43,9 +42,7 @@ function CodeRequestForm({ onRequested }: { onRequested: (email: string) => void
   return (
     <>
       <Text>{t("account.reset.introduction")}</Text>
-      <form.AppField name="email">
-        {(field) => <field.TextField label={t("account.email")} icon={Mail} {...EMAIL_INPUT} enterKeyHint="send" />}
-      </form.AppField>
+      <form.AppField name="email">{(field) => <field.TextField {...EMAIL_INPUT} enterKeyHint="send" />}</form.AppField>
       <form.AppForm>
         <form.SaveButton label={t("account.reset.sendCode")} tone="primary" />
       </form.AppForm>

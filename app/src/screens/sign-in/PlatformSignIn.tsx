@@ -34,7 +34,7 @@ export function PlatformSignIn(): ReactElement | null {
     <>
       <View style={styles.divider}>
         <View style={styles.line} />
-        <Text variant="caption" color={colors.quiet}>
+        <Text variant="caption" color={colors.textSecondary}>
           {t("account.platform.divider")}
         </Text>
         <View style={styles.line} />

@@ -1,6 +1,5 @@
 import { registerInputSchema } from "@qabas/contract";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
-import Mail from "lucide-react-native/icons/mail";
 import UserRound from "lucide-react-native/icons/user-round";
 import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -50,8 +49,7 @@ export function RegisterScreen(): ReactElement {
         {(field) => (
           <field.TextField
             ref={emailInput}
-            label={t("account.email")}
-            icon={Mail}
+
             {...EMAIL_INPUT}
             {...NEXT_KEY}
             onSubmitEditing={() => passwordInput.current?.focus()}

@@ -1,6 +1,5 @@
 import { signInInputSchema } from "@qabas/contract";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
-import Mail from "lucide-react-native/icons/mail";
 import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type TextInput } from "react-native";
@@ -42,13 +41,7 @@ export function SignInScreen(): ReactElement {
       {endReason === "accountDeleted" && <Notice kind="success" message={t("account.deletion.deleted")} />}
       <form.AppField name="email">
         {(field) => (
-          <field.TextField
-            label={t("account.email")}
-            icon={Mail}
-            {...EMAIL_INPUT}
-            {...NEXT_KEY}
-            onSubmitEditing={() => passwordInput.current?.focus()}
-          />
+          <field.TextField {...EMAIL_INPUT} {...NEXT_KEY} onSubmitEditing={() => passwordInput.current?.focus()} />
         )}
       </form.AppField>
       <form.AppField name="password">
@@ -71,7 +64,7 @@ export function SignInScreen(): ReactElement {
         <form.SaveButton label={t("account.signIn.submit")} tone="on" />
       </form.AppForm>
       <View style={styles.registerLink}>
-        <Text color={colors.quiet}>{t("account.signIn.noAccount")}</Text>
+        <Text color={colors.textSecondary}>{t("account.signIn.noAccount")}</Text>
         <TextButton label={t("account.register.title")} onPress={() => openWithEmail("Register")} />
       </View>
       <PlatformSignIn />

@@ -25,11 +25,16 @@ const CAUSE_ICONS = {
   cameOnline: Wifi,
 };
 
-const STATUS_COLORS = { pending: colors.quiet, acked: colors.success, failed: colors.error, timeout: colors.error };
+const STATUS_COLORS = {
+  pending: colors.textSecondary,
+  acked: colors.success,
+  failed: colors.error,
+  timeout: colors.error,
+};
 
 interface ActivityRowProps {
   item: ActivityItem;
-  strip: StripDetails | undefined;
+  strip: StripDetails;
   time: string;
 }
 
@@ -41,9 +46,9 @@ export function ActivityRow({ item, strip, time }: ActivityRowProps): ReactEleme
       title={title}
       subtitle={cause}
       icon={CAUSE_ICONS[item.kind === "command" ? item.command.source : item.kind]}
-      iconColor={item.kind === "wentOffline" ? colors.error : colors.quiet}
+      iconColor={item.kind === "wentOffline" ? colors.error : colors.textSecondary}
       trailing={
-        <Text variant="caption" color={colors.quiet}>
+        <Text variant="caption" color={colors.textSecondary}>
           {time}
         </Text>
       }

@@ -6,7 +6,7 @@ import { FlatList, StyleSheet, View, type ListRenderItemInfo } from "react-nativ
 import { useRouteParams } from "../../navigation/routes";
 import { useActivity } from "../../state/activity-store";
 import { differsFromPhoneZone, useServerTimeMs } from "../../state/server-time";
-import { useStripDetails } from "../../state/strips-store";
+import { useStripDetails, type StripDetails } from "../../state/strips-store";
 import { describeError } from "../../text/error-text";
 import { formatDate, formatTime, joinDetails } from "../../text/format";
 import { EmptyState } from "../../ui/EmptyState";
@@ -19,16 +19,20 @@ import { Shimmer } from "../../ui/Shimmer";
 import { TextButton } from "../../ui/TextButton";
 import { spacing } from "../../ui/theme";
 import { ActivityRow } from "./ActivityRow";
+import { MissingStripScreen } from "./MissingStripScreen";
 
 export function ActivityScreen(): ReactElement {
+  const strip = useStripDetails(useRouteParams<"Activity">().stripId);
+  return strip ? <ActivityList strip={strip} /> : <MissingStripScreen />;
+}
+
+function ActivityList({ strip }: { strip: StripDetails }): ReactElement {
   const { t } = useTranslation();
-  const { stripId } = useRouteParams<"Activity">();
-  const strip = useStripDetails(stripId);
-  const { items, error, isLoading, hasMore, reload, loadMore } = useActivity(stripId);
+  const { items, error, isLoading, hasMore, reload, loadMore } = useActivity(strip.id);
   const nowMs = useServerTimeMs();
   // Schedules are set in the strip's zone, so a schedule for 07:00 is listed at 07:00.
-  const utcOffsetMinutes = strip?.utcOffsetMinutes;
-  const isInOtherZone = strip && differsFromPhoneZone(strip.utcOffsetMinutes, nowMs);
+  const { utcOffsetMinutes } = strip;
+  const isInOtherZone = differsFromPhoneZone(utcOffsetMinutes, nowMs);
 
   function describeDay(item: ActivityItem): string {
     const date = formatDate(item.occurredAt, nowMs, utcOffsetMinutes);
@@ -56,7 +60,7 @@ export function ActivityScreen(): ReactElement {
   return (
     <Screen
       title={t("activity.title")}
-      subtitle={joinDetails(strip && isolateName(strip.name), isInOtherZone && t("activity.stripTime"))}
+      subtitle={joinDetails(isolateName(strip.name), isInOtherZone && t("activity.stripTime"))}
       footer={hasItems && error !== null && <Notice kind="error" message={describeError(error)} />}
       isScrollable={false}
     >

@@ -38,7 +38,7 @@ export function OutletRow({ strip, outlet, subtitle, isScheduled }: OutletRowPro
       title={isolateName(outlet.name)}
       subtitle={subtitle}
       icon={outletIcons[outlet.icon]}
-      iconColor={outlet.state === "on" ? colors.accent : colors.quiet}
+      iconColor={outlet.state === "on" ? colors.accent : colors.textSecondary}
       accessibilityLabel={spokenParts.filter(Boolean).join("، ")}
       onPress={() => openOutletEditor({ stripId: strip.id, outletIndex: outlet.index })}
       trailing={
@@ -53,7 +53,7 @@ export function OutletRow({ strip, outlet, subtitle, isScheduled }: OutletRowPro
     >
       <View style={styles.details}>
         {detail !== undefined && (
-          <Text variant="caption" color={colors.quiet}>
+          <Text variant="caption" color={colors.textSecondary}>
             {detail}
           </Text>
         )}

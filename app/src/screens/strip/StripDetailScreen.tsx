@@ -41,7 +41,7 @@ function StripDetail({ strip }: { strip: Strip }): ReactElement {
       )}
       actions={
         <IconKey
-          label={t("strip.edit")}
+          label={t("stripEditor.title")}
           icon={Pencil}
           onPress={() => navigation.navigate("StripEditor", { stripId: strip.id })}
         />

@@ -6,10 +6,10 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useAppNavigation } from "../../navigation/routes";
-import { useFontScale } from "../../ui/metrics";
+import { useIsStacked, useScaledHeight } from "../../ui/metrics";
 import { RaisedKey } from "../../ui/RaisedKey";
 import { Text } from "../../ui/Text";
-import { colors, sizes, spacing } from "../../ui/theme";
+import { colors, sizes, spacing, typography } from "../../ui/theme";
 
 const LINK_HEIGHT = 76;
 const LINKS = [
@@ -22,11 +22,12 @@ const LINKS = [
 export const StripLinks = memo(function StripLinks({ stripId }: { stripId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const height = LINK_HEIGHT * useFontScale();
+  const height = useScaledHeight(LINK_HEIGHT, typography.caption.lineHeight);
+  const isStacked = useIsStacked();
   return (
     <View style={styles.row}>
       {LINKS.map(({ route, Icon }) => (
-        <View key={route} style={styles.cell}>
+        <View key={route} style={isStacked ? styles.halfCell : styles.cell}>
           <RaisedKey
             label={t(`strip.links.${route}`)}
             tone="surface"
@@ -46,7 +47,8 @@ export const StripLinks = memo(function StripLinks({ stripId }: { stripId: strin
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: spacing.sm },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   cell: { flex: 1 },
+  halfCell: { flexGrow: 1, flexBasis: "40%" },
   face: { gap: spacing.xs },
 });

@@ -23,8 +23,8 @@ function describeOutcome({ command }: CommandActivity): string {
   return t(`activity.statuses.${command.status}`, { seconds });
 }
 
-export function describeActivity(item: ActivityItem, strip: StripDetails | undefined): ActivityText {
-  const getOutletName = (index: number): string => strip?.outlets[index]?.name ?? String(index + 1);
+export function describeActivity(item: ActivityItem, strip: StripDetails): ActivityText {
+  const getOutletName = (index: number): string => strip.outlets[index]?.name ?? String(index + 1);
   switch (item.kind) {
     case "command": {
       const { action, outletIndex } = item.command;

@@ -85,6 +85,11 @@ describe("iOS", () => {
     expect(wifiManager.disconnectFromSSID).toHaveBeenCalledWith("Shelly");
   });
 
+  test("continues when the phone is already on the hotspot", async () => {
+    wifiManager.connectToSSIDPrefix.mockRejectedValue({ code: "unableToConnect" });
+    await expect(createIosHotspotConnector().joinHotspot({ protocol: "shelly" })).resolves.toMatch(/^http:/);
+  });
+
   test("reports a refused join", async () => {
     wifiManager.connectToSSID.mockRejectedValue({ code: "userDenied" });
     await expect(createIosHotspotConnector().joinHotspot(QABAS_TARGET)).rejects.toMatchObject({

@@ -13,8 +13,9 @@ export function createIosHotspotConnector(): HotspotConnector {
       try {
         if ("name" in query) await WifiManager.connectToSSID(query.name);
         else await WifiManager.connectToSSIDPrefix(query.prefix);
-      } catch {
-        throw new PairingError("hotspotNotJoined");
+      } catch (error) {
+        // The library also rejects when the phone is already on the hotspot, so the strip's first response decides.
+        if ((error as { code?: string }).code === "userDenied") throw new PairingError("hotspotNotJoined");
       }
       return STRIP_SETUPS[target.protocol].hotspotUrl;
     },

@@ -1,7 +1,7 @@
 export const activity = {
   title: "السجل",
-  emptyTitle: "لا يوجد نشاط بعد",
-  emptyMessage: "سيظهر هنا كل تشغيل وإطفاء وسببه، وكل انقطاع في الاتصال.",
+  emptyTitle: "لا شيء في السجل بعد",
+  emptyMessage: "يظهر هنا كل تشغيل وإطفاء وسببه، وكل انقطاع في الاتصال.",
   today: "اليوم",
   stripTime: "الأوقات بتوقيت المشترك",
   loadOlder: "عرض الأقدم",
@@ -14,7 +14,7 @@ export const activity = {
   },
   statuses: {
     pending: "بانتظار التأكيد",
-    acked: "تأكّد خلال {{seconds}} ثانية",
+    acked: "تم التأكيد خلال {{seconds}} ثانية",
     failed: "رفضه المشترك",
     timeout: "انتهت المهلة دون تأكيد",
   },
@@ -22,7 +22,7 @@ export const activity = {
   changedWhileAway: {
     on: "وُجد المنفذ «{{name}}» يعمل",
     off: "وُجد المنفذ «{{name}}» مطفأً",
-    detail: "تغيّر والمشترك غير متصل، وقد يكون السبب انقطاع الكهرباء",
+    detail: "تغيّرت حالته أثناء انقطاع الاتصال، وقد يكون السبب انقطاع الكهرباء",
   },
   wentOffline: "انقطع اتصال المشترك",
   cameOnline: "عاد اتصال المشترك",

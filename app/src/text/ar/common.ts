@@ -21,6 +21,7 @@ export const common = {
   loading: "جارٍ التحميل…",
   next: "التالي",
   noLocation: "بدون موقع",
+  remaining: "يتبقى {{countdown}}",
   retry: "أعد المحاولة",
   save: "حفظ",
   saveFailed: "لم تُحفظ تغييراتك. {{reason}}",
@@ -28,6 +29,11 @@ export const common = {
   working: "جارٍ التنفيذ…",
   action: { on: "تشغيل", off: "إطفاء" },
   state: { on: "يعمل", off: "مطفأ", unknown: "الحالة غير معروفة" },
+  search: {
+    label: "ابحث عن منفذ أو مشترك أو موقع",
+    emptyTitle: "لا توجد نتائج",
+    emptyMessage: "جرّب جزءًا من اسم المنفذ أو المشترك أو الموقع.",
+  },
   discard: {
     title: "تجاهل التغييرات؟",
     message: "لم تُحفظ تغييراتك، وستفقدها إن خرجت الآن.",

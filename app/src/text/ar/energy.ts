@@ -2,7 +2,6 @@ export const energy = {
   title: "الاستهلاك",
   source: "المشترك أو المنفذ",
   wholeStrip: "المشترك كله",
-  wholeStripOnly: "يقيس هذا المشترك استهلاكه كله معًا، لا كل منفذ وحده.",
   notSupportedHint: "لا يحتوي هذا المشترك على عدّاد للطاقة.",
   ranges: { day: "اليوم", week: "الأسبوع", month: "الشهر" },
   total: "الإجمالي",

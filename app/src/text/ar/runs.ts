@@ -4,6 +4,7 @@ export const runs = {
   allProtected: "كل المنافذ محمية، فلم يُطفأ شيء",
   awaitingResult: "بانتظار اكتمال النتيجة",
   retryRest: "أعد المحاولة للباقي",
+  repeat: "نفّذه من جديد",
   disconnected: "انقطع اتصال هاتفك. يواصل الخادم التنفيذ، وستكتمل النتيجة عند عودة الاتصال.",
   deletedStrip: "منفذ في مشترك محذوف",
   headings: { protected: "منافذ محمية لم تُطفأ", acked: "منافذ طُبّق عليها الأمر" },
@@ -20,13 +21,13 @@ export const runs = {
   request: {
     sending: "جارٍ الإرسال…",
     unanswered: "النتيجة غير معروفة بعد",
-    unansweredDetail: "لم يصل تأكيد من الخادم، وربما نُفّذ الطلب. ستظهر النتيجة هنا وفي الرئيسية عند عودة الاتصال.",
+    unansweredDetail: "لم يصل تأكيد من الخادم، وربما نُفّذ الطلب. ستظهر النتيجة هنا وفي الرئيسية حين يردّ الخادم.",
     notStarted: "لم يُنفَّذ الطلب",
     undeliveredDetail: "لم يصل الطلب إلى الخادم في وقته، فلم يتغير أي منفذ.",
   },
   notice: {
     unapplied: "لم يتأكد: {{names}}",
-    unappliedAndMore: "لم يتأكد: {{names}}، وغيرها",
+    unappliedAndMore: "لم يتأكد: {{names}} وغيرها",
     dismiss: "إخفاء نتيجة {{name}}",
   },
   history: {

@@ -3,20 +3,21 @@ export const strip = {
   missing: {
     title: "هذا المشترك لم يعد في حسابك",
     message: "ربما حُذف من هاتف آخر.",
+    toast: "حُذف هذا المشترك من حسابك.",
   },
   showAll: "عرض المشتركات",
   online: "متصل",
-  offline: "غير متصل",
+  // A line break would leave «متصل» alone on its line.
+  offline: "غير\u00a0متصل",
   offlineSince: "غير متصل منذ {{time}}",
   offlineAdvice: "{{status}}. تحقّق من الكهرباء والإنترنت في مكانه، وسيعود التحكم حين يتصل.",
   updated: "آخر تحديث {{age}}",
   onCount: "يعمل {{onCount}} من {{total}}",
   noneOn: "الكل مطفأ",
   allOff: "إطفاء الكل",
-  edit: "تعديل المشترك",
   links: { Consumption: "الاستهلاك", Schedules: "الجداول", StripAlerts: "التنبيهات", Activity: "السجل" },
   wholeStripMeter: "يقيس هذا المشترك استهلاكه الكلي فقط، لا استهلاك كل منفذ.",
-  unencrypted: "اتصال هذا المشترك غير مشفّر، فقد يطّلع عليه أو يعبث به من يعترضه في الشبكة.",
+  unencrypted: "اتصال هذا المشترك غير مشفّر، فقد يطّلع عليه أو يعبث به مَن يعترضه في الشبكة.",
   outlet: {
     edit: "تعديل المنفذ {{name}}",
     protected: "محمي",
@@ -28,7 +29,7 @@ export const strip = {
   confirmProtected: {
     title: "إطفاء المنفذ المحمي «{{name}}»؟",
     message: "سيبقى مطفأً إلى أن يُشغَّل من جديد.",
-    routerMessage: "إن كان المشترك يتصل عبر هذا الراوتر، فلن تستطيع تشغيله من التطبيق بعد إطفائه.",
+    routerMessage: "إن كان المشترك يتصل عبر هذا الراوتر، فلن تستطيع تشغيل الراوتر من التطبيق بعد إطفائه.",
   },
   command: {
     outlet: "{{action}} المنفذ «{{name}}»",
@@ -40,7 +41,7 @@ export const strip = {
     unknown: "انقطع الاتصال قبل تأكيد {{command}}. ستظهر النتيجة عند عودته.",
     refused: "تعذّر {{command}}. {{reason}}",
     serverFault: "لم يتأكد {{command}}. {{reason}}",
-    notSent: "لم يُرسَل الأمر لأن الهاتف غير متصل بالخادم.",
+    notSent: "لم يُرسَل الأمر لأن هاتفك غير متصل بالخادم.",
   },
   outletEditor: {
     title: "تعديل المنفذ",
