@@ -18,6 +18,8 @@ export async function startMetro({ appPort, lanAddress }: DevSettings, apiUrl: s
     env: {
       ...process.env,
       ...EXPO_ENVIRONMENT,
+      // Otherwise each lazy screen waits for a bundle of its own.
+      EXPO_NO_METRO_LAZY: "1",
       EXPO_PUBLIC_DEV_API_URL: apiUrl,
       REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress ?? undefined,
     },
