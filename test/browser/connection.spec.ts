@@ -104,6 +104,18 @@ test("a strip deleted while the phone is offline leaves its Home, modes and cach
   expect(await readStorage()).not.toContain(deleted.id);
 });
 
+test("a cache of the wrong shape is discarded", async ({ page, account, signIn }) => {
+  await pairStrip(account);
+  await signIn();
+  await expect(getStripCards(page)).toBeVisible();
+
+  await page.addInitScript(() => {
+    for (const key of Object.keys(localStorage)) if (key.startsWith("qabas.cache.")) localStorage.setItem(key, "{}");
+  });
+  await restartApp(page);
+  await expect(getStripCards(page)).toContainText("متصل");
+});
+
 test("toggles work while the reachability probe fails", async ({ page, account, signIn }) => {
   await pairStrip(account);
   await page.route("**/health", (route) => (route.request().method() === "HEAD" ? route.abort() : route.continue()));
