@@ -1,7 +1,7 @@
 import { isolateName, type Outlet, type Strip } from "@qabas/contract";
 import Clock from "lucide-react-native/icons/clock";
 import Shield from "lucide-react-native/icons/shield";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useIsLive } from "../../state/connection-store";
@@ -22,10 +22,21 @@ export interface OutletRowProps {
   isScheduled?: boolean;
 }
 
-export function OutletRow({ strip, outlet, subtitle, isScheduled }: OutletRowProps): ReactElement {
-  const { t } = useTranslation();
+interface RowViewProps extends Outlet, Pick<OutletRowProps, "subtitle" | "isScheduled"> {
+  detail: string | undefined;
+  isDisabled: boolean;
+}
+
+export function OutletRow({ strip, outlet, ...props }: OutletRowProps): ReactElement {
   const isLive = useIsLive();
   const detail = describePendingCommand(strip, outlet) ?? formatReading(outlet.watts);
+  return <RowView {...props} {...outlet} detail={detail} isDisabled={!isLive || !strip.online} />;
+}
+
+/** Takes primitive props only, so that a tap renders one row and not the strip's others. */
+const RowView = memo(function RowView(props: RowViewProps): ReactElement {
+  const { subtitle, isScheduled, detail, isDisabled, ...outlet } = props;
+  const { t } = useTranslation();
   const spokenParts = [
     t("strip.outlet.edit", { name: outlet.name }),
     detail,
@@ -40,13 +51,13 @@ export function OutletRow({ strip, outlet, subtitle, isScheduled }: OutletRowPro
       icon={outletIcons[outlet.icon]}
       iconColor={outlet.state === "on" ? colors.accent : colors.textSecondary}
       accessibilityLabel={spokenParts.filter(Boolean).join("، ")}
-      onPress={() => openOutletEditor({ stripId: strip.id, outletIndex: outlet.index })}
+      onPress={() => openOutletEditor({ stripId: outlet.stripId, outletIndex: outlet.index })}
       trailing={
         <OutletToggle
           name={outlet.name}
           state={outlet.state}
           isPending={outlet.pendingCommandId !== null}
-          isDisabled={!isLive || !strip.online}
+          isDisabled={isDisabled}
           onPress={() => toggleOutlet(outlet)}
         />
       }
@@ -62,7 +73,7 @@ export function OutletRow({ strip, outlet, subtitle, isScheduled }: OutletRowPro
       </View>
     </ListRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   details: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm, rowGap: spacing.xs },
