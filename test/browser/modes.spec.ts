@@ -31,7 +31,7 @@ test("acceptance check 7: a mode with an offline strip reads 2 of 3 applied and 
 
   const result = page.getByRole("dialog");
   await expect(result).toContainText("تم تطبيق 2 من 3");
-  await expect(result.getByTestId("run-entry").first()).toContainText(/المخزن.*غير متصل/);
+  await expect(result.getByTestId("run-entry").first()).toContainText(/المخزن.*غير\sمتصل/);
   expect(onlineStrip.device.relays).toEqual([false, false, true, false]);
 });
 

@@ -15,7 +15,7 @@ export const runs = {
     acked: "تم {{action}}",
     failed: "رفض المشترك «{{strip}}» {{action}}",
     timeout: "انتهت المهلة: لم يؤكد المشترك «{{strip}}» {{action}}",
-    offline: "تم التخطي: المشترك «{{strip}}» غير متصل",
+    offline: "تم التخطي: المشترك «{{strip}}» غير\u00a0متصل",
     protected: "محمي",
   },
   request: {
