@@ -22,7 +22,11 @@ export function addCommandRoutes({ database, clock }: ServerContext, router: Rou
       isConfirmed: request.query.confirm === "true",
       ...parseLifetime(request, clock.now()),
     });
-    response.status(202).json(toCommand(command));
+    // `response.json` adds charset and freshness handling that this, the busiest route, does not need.
+    response
+      .status(202)
+      .setHeader("Content-Type", "application/json")
+      .end(JSON.stringify(toCommand(command)));
   });
 
   router.get("/commands/:cmdId", async (request, response) => {

@@ -23,36 +23,20 @@ export function createRefusalError(refusal: Refusal | "expired"): ApiError {
 
 /** The only way to switch an outlet. Taps, modes, schedules and timers all come through here. */
 export class CommandService {
-  private readonly insertCommand: (request: CommandRequest) => Promise<InsertResult>;
+  private readonly acceptCommand: (request: CommandRequest) => Promise<InsertResult>;
 
   constructor(
     private readonly context: ServerContext,
     private readonly deliverCommand: (command: StoredCommand) => void,
   ) {
-    this.insertCommand = createBatcher((requests) => insertCommands(context.commandDatabase, requests));
+    this.acceptCommand = createBatcher((requests) => this.acceptCommands(requests));
   }
 
   /** Stores the command and then sends it. A repeated request returns the stored command. */
   async submitCommand(request: CommandRequest): Promise<StoredCommand> {
     if (hasExpired(request)) return this.findRepeatOrRefuse(request, "expired");
-    const result = await this.insertCommand(request);
-    if (result.refusal) return this.findRepeatOrRefuse(request, result.refusal);
-
-    const command: StoredCommand = {
-      id: request.id,
-      sequence: result.sequence,
-      stripId: result.stripId,
-      outletIndex: request.outletIndex,
-      action: request.action,
-      source: request.source,
-      status: "pending",
-      createdAt: request.createdAt,
-      deadline: request.deadline,
-      ackedAt: null,
-    };
-    this.deliverCommand(command);
-    this.context.live.sendCommand(toCommandMessage(command, request.serial), command);
-    return command;
+    const result = await this.acceptCommand(request);
+    return result.refusal ? this.findRepeatOrRefuse(request, result.refusal) : result.command;
   }
 
   /** Ends overdue commands that no connection is ending: their strip is disconnected, or their process died. */
@@ -60,6 +44,16 @@ export class CommandService {
     const { commandDatabase, clock, live } = this.context;
     for (const { id, stripId } of await expireOverdueCommands(commandDatabase, clock.now()))
       live.sendTimeout(id, stripId);
+  }
+
+  private async acceptCommands(requests: CommandRequest[]): Promise<InsertResult[]> {
+    const results = await insertCommands(this.context.commandDatabase, requests);
+    const accepted = results.filter((result) => result.refusal === null);
+    // Every strip is written to before any phone, so that relays move while phones are being notified.
+    for (const { command } of accepted) this.deliverCommand(command);
+    for (const { command, serial } of accepted)
+      this.context.live.sendCommand(toCommandMessage(command, serial), command);
+    return results;
   }
 
   private async findRepeatOrRefuse(request: CommandRequest, refusal: Refusal | "expired"): Promise<StoredCommand> {

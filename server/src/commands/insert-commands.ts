@@ -1,6 +1,7 @@
 import { LIMITS, type Action, type CommandSource } from "@qabas/contract";
 import type { Sequelize } from "sequelize";
 import { queryPrepared } from "../db/query.ts";
+import type { StoredCommand } from "./stored-command.ts";
 
 export interface CommandRequest {
   userId: string;
@@ -18,7 +19,8 @@ export interface CommandRequest {
 }
 
 export type Refusal = "not_found" | "invalid" | "strip_offline" | "outlet_protected" | "too_many_pending" | "id_taken";
-export type InsertResult = { refusal: null; stripId: string; sequence: number } | { refusal: Refusal };
+export type InsertResult = { refusal: null; command: StoredCommand; serial: string } | { refusal: Refusal };
+type InsertRow = { refusal: null; stripId: string; sequence: number } | { refusal: Refusal };
 
 // The lock on a strip makes its commands commit in sequence order, also across processes.
 // Strips are locked in serial order, so that two batches cannot deadlock.
@@ -58,7 +60,27 @@ const INSERT_COMMANDS_SQL = `
     CASE WHEN sequence NOT IN (SELECT sequence FROM inserted) THEN coalesce(refusal, 'id_taken') END AS refusal
   FROM checked ORDER BY ordinality`;
 
+function toInsertResult(request: CommandRequest, row: InsertRow): InsertResult {
+  if (row.refusal) return row;
+  const command: StoredCommand = {
+    id: request.id,
+    sequence: row.sequence,
+    stripId: row.stripId,
+    outletIndex: request.outletIndex,
+    action: request.action,
+    source: request.source,
+    status: "pending",
+    createdAt: request.createdAt,
+    deadline: request.deadline,
+    ackedAt: null,
+  };
+  return { refusal: null, command, serial: request.serial };
+}
+
 /** Checks and stores a batch of commands in one statement. Returns one result per request, by index. */
-export function insertCommands(database: Sequelize, requests: CommandRequest[]): Promise<InsertResult[]> {
-  return queryPrepared(database, "insert_commands", INSERT_COMMANDS_SQL, [JSON.stringify(requests)]);
+export async function insertCommands(database: Sequelize, requests: CommandRequest[]): Promise<InsertResult[]> {
+  const rows = await queryPrepared<InsertRow>(database, "insert_commands", INSERT_COMMANDS_SQL, [
+    JSON.stringify(requests),
+  ]);
+  return requests.map((request, index) => toInsertResult(request, rows[index] as InsertRow));
 }

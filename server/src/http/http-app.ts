@@ -1,6 +1,6 @@
 import { LIMITS } from "@qabas/contract";
 import cors from "cors";
-import express, { type Express, type RequestHandler } from "express";
+import express, { Router, type Express, type RequestHandler } from "express";
 import helmet from "helmet";
 import type { ApiRouters, ServerContext } from "../context.ts";
 import type { AccessGuard } from "./access-guard.ts";
@@ -15,7 +15,18 @@ interface HttpParts {
   webHandler: RequestHandler;
 }
 
-const setSecurityHeaders = helmet({
+// JSON needs only these of helmet's headers, and every header costs time on the command path.
+const API_HEADERS = new Map([
+  ["Cache-Control", "no-store"],
+  ["Content-Security-Policy", "default-src 'none'; frame-ancestors 'none'"],
+  ["Strict-Transport-Security", "max-age=31536000; includeSubDomains"],
+  ["X-Content-Type-Options", "nosniff"],
+]);
+
+// Any origin may call: sessions are bearer tokens, so a browser sends no credentials by itself.
+const allowAnyOrigin = cors({ maxAge: PREFLIGHT_CACHE_SECONDS });
+
+const setPageHeaders = helmet({
   contentSecurityPolicy: {
     directives: {
       // The QR decoder is WebAssembly.
@@ -36,8 +47,13 @@ export function configureHttpApp(
 ): void {
   const parseJson = express.json({ limit: LIMITS.requestBytes });
 
-  const prepareApiResponse: RequestHandler = (_request, response, next) => {
-    response.setHeader("Cache-Control", "no-store");
+  const setApiHeaders: RequestHandler = (request, response, next) => {
+    response.setHeaders(API_HEADERS);
+    if (request.headers.origin === undefined) next();
+    else allowAnyOrigin(request, response, next);
+  };
+
+  const requireDatabase: RequestHandler = (_request, _response, next) => {
     guard.requireDatabase();
     next();
   };
@@ -50,12 +66,11 @@ export function configureHttpApp(
 
   app.disable("etag").disable("x-powered-by");
   app.set("trust proxy", context.settings.trustProxy ?? false);
-  app.use(setSecurityHeaders);
-  // Any origin may call: sessions are bearer tokens, so a browser sends no credentials by itself.
-  app.use(["/api", "/health"], cors({ maxAge: PREFLIGHT_CACHE_SECONDS }), prepareApiResponse);
-  app.use("/api", parseJson, routers.anonymous, requireCaller, routers.authenticated, rejectUnknownPath);
-  app.get("/health", (_request, response) => void response.json({ status: "ok" }));
-  app.use(webHandler, rejectUnknownPath);
+  const api = Router().use(setApiHeaders, requireDatabase, parseJson);
+  api.use(routers.anonymous, requireCaller, routers.authenticated, rejectUnknownPath);
+  app.use("/api", api);
+  app.all("/health", setApiHeaders, requireDatabase, (_request, response) => void response.json({ status: "ok" }));
+  app.use(setPageHeaders, webHandler, rejectUnknownPath);
   app.use(createErrorHandler(context.logger));
 }
 

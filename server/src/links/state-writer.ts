@@ -1,5 +1,6 @@
 import type { ServerContext } from "../context.ts";
 import { createBatcher } from "../db/batcher.ts";
+import { isDatabaseOutage } from "../db/database.ts";
 import { toStripState } from "../strips/live-state.ts";
 import { storeUpdates, type StateUpdate, type StoredUpdate } from "./store-updates.ts";
 
@@ -45,8 +46,10 @@ export class StateWriter {
   flushSoon(): void {
     if (this.isFlushRequested) return;
     this.isFlushRequested = true;
-    // The job retries a failed write, and logs it.
-    this.flush().catch(() => undefined);
+    // The job retries a failed write, and logs an outage once.
+    this.flush().catch((error: unknown) => {
+      if (!isDatabaseOutage(error)) this.context.logger.error({ err: error }, "strip state flush failed");
+    });
   }
 
   private async storeQueuedUpdates(): Promise<void> {

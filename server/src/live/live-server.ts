@@ -6,8 +6,14 @@ import type { Caller } from "../http/caller.ts";
 export type LiveServer = Server<ClientEvents, ServerEvents, DefaultEventsMap, Caller>;
 export type LiveSocket = Socket<ClientEvents, ServerEvents, DefaultEventsMap, Caller>;
 
+/** engine.io writes queued events one system call at a time. A large run queues hundreds, which this joins. */
+function coalesceWrites({ conn, request }: LiveSocket): void {
+  conn.on("flush", () => request.socket.cork());
+  conn.on("drain", () => request.socket.uncork());
+}
+
 export function createLiveServer(httpServer: http.Server): LiveServer {
-  return new Server(httpServer, {
+  const io: LiveServer = new Server(httpServer, {
     serveClient: false,
     cors: { origin: "*" },
     maxHttpBufferSize: LIMITS.requestBytes,
@@ -15,6 +21,8 @@ export function createLiveServer(httpServer: http.Server): LiveServer {
     pingInterval: 5000,
     pingTimeout: 10_000,
   });
+  io.on("connection", coalesceWrites);
+  return io;
 }
 
 export function getRoomName(kind: "strip" | "user" | "session", id: string): string {

@@ -74,9 +74,11 @@ export async function updateRunEntries(database: Sequelize, key: RunKey, entries
 /** One run per key, by index. */
 export async function readRuns(database: Sequelize, keys: RunKey[], now: number): Promise<(RunRow | undefined)[]> {
   const sql = `
-    SELECT ${RUN_COLUMNS} FROM runs JOIN unnest($2::uuid[], $3::text[]) AS requested (user_id, id) USING (user_id, id)`;
+    SELECT ${RUN_COLUMNS} FROM unnest($2::uuid[], $3::text[]) AS requested (user_id, id), LATERAL (
+      SELECT * FROM runs WHERE user_id = requested.user_id AND id = requested.id LIMIT 1
+    ) AS runs`;
   const parameters = [new Date(now), keys.map((key) => key.userId), keys.map((key) => key.id)];
-  const rows = await queryRows<RunRow>(database, sql, parameters);
+  const rows = await queryPrepared<RunRow>(database, "read_runs", sql, parameters);
   const rowsByKey = new Map(rows.map((row) => [formatKey(row), row]));
   return keys.map((key) => rowsByKey.get(formatKey(key)));
 }

@@ -28,9 +28,12 @@ export function addRunRoutes(context: ServerContext, router: Router, runs: RunSe
     const { userId } = getCaller(response);
     const identity = { userId, id: parseInput(runInputSchema, request.body).runId, ...subject };
     const lifetime = parseLifetime(request, clock.now());
+    const pendingContent = loadContent(userId, subject.subjectId);
+    // Loaded in parallel. Its failure matters only if the request is not a repeat.
+    pendingContent.catch(() => undefined);
     let run = await runs.findRepeatedRun(identity);
     if (!run) {
-      const content = await loadContent(userId, subject.subjectId);
+      const content = await pendingContent;
       if (hasExpired(lifetime)) throw createRefusalError("expired");
       run = await runs.startRun({ ...identity, ...content }, lifetime);
     }

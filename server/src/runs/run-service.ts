@@ -133,17 +133,18 @@ export class RunService {
   private async submitCommands(
     { userId, kind, name }: RunRow,
     commands: PlannedCommand[],
-    lifetime: Lifetime,
+    { createdAt, deadline }: Lifetime,
   ): Promise<Map<string | null, RunEntryResult>> {
     const refusals = new Map<string | null, RunEntryResult>();
-    const origin = { userId, source: SOURCES_BY_KIND[kind], sourceName: name, ...lifetime };
+    const source = SOURCES_BY_KIND[kind];
     await Promise.all(
-      commands.map((command) =>
-        this.commands.submitCommand({ ...origin, ...command }).catch((error: unknown) => {
+      commands.map(({ id, serial, outletIndex, action }) => {
+        const request = { userId, id, serial, outletIndex, action, source, sourceName: name, createdAt, deadline };
+        return this.commands.submitCommand(request).catch((error: unknown) => {
           if (!(error instanceof ApiError)) throw error;
-          refusals.set(command.id, RESULTS_BY_REFUSAL[error.code] ?? "failed");
-        }),
-      ),
+          refusals.set(id, RESULTS_BY_REFUSAL[error.code] ?? "failed");
+        });
+      }),
     );
     return refusals;
   }
