@@ -32,4 +32,4 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(createProject), testTimeout: 120_000 };
+module.exports = { projects: ["ios", "android"].map(createProject), maxWorkers: 2, testTimeout: 120_000 };

@@ -12,6 +12,7 @@ import { toCommand } from "./stored-command.ts";
 export function addCommandRoutes({ database, clock }: ServerContext, router: Router, commands: CommandService): void {
   router.post("/commands", async (request, response) => {
     const message = parseInput(commandMessageSchema, request.body);
+    const { createdAt, deadline } = parseLifetime(request, clock.now());
     const command = await commands.submitCommand({
       userId: getCaller(response).userId,
       id: message.cmdId,
@@ -20,7 +21,8 @@ export function addCommandRoutes({ database, clock }: ServerContext, router: Rou
       action: toAction(message.on),
       source: "manual",
       isConfirmed: request.query.confirm === "true",
-      ...parseLifetime(request, clock.now()),
+      createdAt,
+      deadline,
     });
     // `response.json` adds charset and freshness handling that this, the busiest route, does not need.
     response

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
 const MAXIMUM_BATCH_SIZE = 2000;
 
 interface QueuedItem<Input, Output> {
@@ -8,10 +10,11 @@ interface QueuedItem<Input, Output> {
 
 /**
  * Group commit. One batch is in flight at a time, and inputs that arrive meanwhile form the next, in order.
- * `processBatch` returns one output per input, by index.
+ * `processBatch` returns one output per input, by index. `pauseMs` between batches trades latency for larger ones.
  */
 export function createBatcher<Input, Output>(
   processBatch: (inputs: Input[]) => Promise<Output[]>,
+  pauseMs = 0,
 ): (input: Input) => Promise<Output> {
   const queue: QueuedItem<Input, Output>[] = [];
   let isDraining = false;
@@ -25,6 +28,7 @@ export function createBatcher<Input, Output>(
       } catch (error) {
         for (const item of batch) item.reject(error);
       }
+      if (pauseMs > 0) await sleep(pauseMs);
     }
     isDraining = false;
   }

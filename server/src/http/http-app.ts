@@ -45,7 +45,8 @@ export function configureHttpApp(
   context: ServerContext,
   { routers, guard, webHandler }: HttpParts,
 ): void {
-  const parseJson = express.json({ limit: LIMITS.requestBytes });
+  // Every body is JSON, whatever its Content-Type says.
+  const parseJson = express.json({ limit: LIMITS.requestBytes, type: () => true });
 
   const setApiHeaders: RequestHandler = (request, response, next) => {
     response.setHeaders(API_HEADERS);

@@ -3,6 +3,9 @@ import { queryPrepared } from "../db/query.ts";
 import type { StripInfo, StripLogin } from "../gateway/types.ts";
 import type { StoredLiveState } from "../strips/live-state.ts";
 
+/** Node accepts one connection per event loop iteration, so without a pause a mass reconnect makes batches of one. */
+export const CONNECT_BATCH_PAUSE_MS = 25;
+
 export interface HeldStrip extends StripInfo {
   id: string;
   userId: string;

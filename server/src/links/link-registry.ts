@@ -4,7 +4,7 @@ import type { GatewayHandlers, StripConnection, StripListener, StripLogin } from
 import type { PairingModel } from "../pairings/pairing-model.ts";
 import { PairingSession } from "../pairings/pairing-session.ts";
 import { hashSecret } from "../secrets.ts";
-import { readLogins, type LoginRow } from "./link-queries.ts";
+import { CONNECT_BATCH_PAUSE_MS, readLogins, type LoginRow } from "./link-queries.ts";
 import { Link, type LinkOwner } from "./link.ts";
 import type { MessageHandler } from "./strip-message.ts";
 import type { StripSessions } from "./strip-sessions.ts";
@@ -23,7 +23,10 @@ export class LinkRegistry implements GatewayHandlers, LinkOwner {
     private readonly Pairing: PairingModel,
   ) {
     const { commandDatabase, clock, events, hints, jobs } = context;
-    this.readLogin = createBatcher((usernames) => readLogins(commandDatabase, usernames, clock.now()));
+    this.readLogin = createBatcher(
+      (usernames) => readLogins(commandDatabase, usernames, clock.now()),
+      CONNECT_BATCH_PAUSE_MS,
+    );
 
     events.on("accountDeleted", ({ userId }) => hints.broadcast("accountDeleted", userId));
     hints.addListener("accountDeleted", (userId) => this.resetLinks((handler) => handler.userId === userId));

@@ -82,7 +82,7 @@ export function storeUpdates(database: Sequelize, updates: StateUpdate[]): Promi
     outlets: state.outlets,
   }));
   const outcomes = updates.flatMap((update, position) =>
-    update.outcomes.map((outcome) => ({ position, userId: update.strip.userId, ...outcome })),
+    update.outcomes.map(({ id, status, ackedAt }) => ({ position, userId: update.strip.userId, id, status, ackedAt })),
   );
   // A change that a command caused is already in the activity as that command.
   const changes = updates.flatMap((update, position) =>

@@ -7,7 +7,7 @@ import type { StoredCommand } from "../commands/stored-command.ts";
 import type { ServerContext } from "../context.ts";
 import { createBatcher } from "../db/batcher.ts";
 import type { StripConnection } from "../gateway/types.ts";
-import { acquireStrips, type AcquiredStrip } from "./link-queries.ts";
+import { acquireStrips, CONNECT_BATCH_PAUSE_MS, type AcquiredStrip } from "./link-queries.ts";
 import type { StateWriter } from "./state-writer.ts";
 import { StripSession } from "./strip-session.ts";
 
@@ -31,7 +31,7 @@ export class StripSessions {
       // What a strip's previous connection received must be stored before its epoch ends.
       await writer.flush();
       return acquireStrips(commandDatabase, usernames);
-    });
+    }, CONNECT_BATCH_PAUSE_MS);
     this.readBacklog = createBatcher((stripIds) => readCommandBacklogs(commandDatabase, stripIds));
     this.sendHint = createBatcher(async (stripIds: string[]) => {
       hints.broadcast("stripsChanged", [...new Set(stripIds)]);
