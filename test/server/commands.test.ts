@@ -53,6 +53,17 @@ describe("command ids", () => {
     expect(results.sort()).toEqual(["accepted", "id_taken", "id_taken", "id_taken"]);
   });
 
+  test("a repeat delivers a command that was stored but never sent", async () => {
+    const { account, strip } = await setUp();
+    await switchOutlet(account, strip, 1, true);
+    await server.query(
+      `INSERT INTO commands (user_id, id, strip_id, outlet_index, action, source, status, created_at, deadline)
+       VALUES ($1, 'unsent', $2, 0, 'on', 'manual', 'pending', $3, $4)`,
+      [account.user.id, strip.id, new Date(server.clock.now()), new Date(server.clock.now() + 10_000)],
+    );
+    expect(await switchOutlet(account, strip, 0, true, { cmdId: "unsent" })).toBe("acked");
+  });
+
   test("two accounts may use the same id", async () => {
     for (const { account, strip } of [await setUp(), await setUp()]) {
       expect(await switchOutlet(account, strip, 0, true, { cmdId: "same" })).toBe("acked");

@@ -64,8 +64,8 @@ export class CommandService {
       stored.outletIndex === request.outletIndex &&
       stored.action === request.action;
     if (!isRepeat) throw createRefusalError("id_taken");
-    // The first request may have failed after its insert committed. A command already delivered is ignored.
-    if (stored.status === "pending") this.deliverCommand(stored);
+    // The first request may have failed after its insert committed. The holder reads the command's current status.
+    if (stored.status === "pending") this.context.hints.broadcast("stripsChanged", [stored.stripId]);
     return stored;
   }
 }
