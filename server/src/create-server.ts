@@ -112,7 +112,7 @@ async function startComponents(
   routers.anonymous.get("/capabilities", (_request, response) => void response.json(capabilities));
 
   const guard = new AccessGuard(authenticateToken, () => processLock.isHeld);
-  configureHttpApp(app, context, { routers, guard, webHandler });
+  configureHttpApp(app, context, { routers, guard, commandHandler: core.commandHandler, webHandler });
   acceptPhoneConnections(context, io, guard);
   addCleanup(async () => {
     const graceTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_GRACE_MS);

@@ -1,6 +1,6 @@
-import type { Router } from "express";
+import type { RequestHandler, Router } from "express";
 import { startActivity } from "./activity/activity.ts";
-import { addCommandRoutes } from "./commands/command-routes.ts";
+import { addCommandRoutes, createCommandHandler } from "./commands/command-routes.ts";
 import { CommandService } from "./commands/command-service.ts";
 import type { ServerContext } from "./context.ts";
 import { startGateway } from "./gateway/gateway.ts";
@@ -26,6 +26,7 @@ const OFFLINE_SWEEP_INTERVAL_MS = 1000;
 const PURGE_INTERVAL_MS = 1000;
 
 interface SwitchingCore {
+  commandHandler: RequestHandler;
   runs: RunService;
   gatewayAddresses: GatewayAddresses;
   stop(): Promise<void>;
@@ -60,7 +61,7 @@ export async function startSwitchingCore(context: ServerContext, router: Router)
     context.logger.warn("this process accepts no strip connections: set MQTT_PORT or TLS_CERT_FILE");
   }
 
-  addCommandRoutes(context, router, commands);
+  addCommandRoutes(context, router);
   addRunRoutes(context, router, runs, modes);
   // Applies to every route added after this line. Commands and runs never wait behind other requests.
   router.use(limitAccountConcurrency());
@@ -71,6 +72,7 @@ export async function startSwitchingCore(context: ServerContext, router: Router)
   startActivity(context, router);
 
   return {
+    commandHandler: createCommandHandler(context, commands),
     runs,
     gatewayAddresses,
     async stop() {

@@ -139,7 +139,11 @@ describe("routes", () => {
 
   test("this file covers every route", () => {
     expect(listSiblingRoutes("/capabilities")).toEqual(ANONYMOUS_ROUTES);
-    expect(listSiblingRoutes("/commands")).toEqual(Object.keys(authenticatedRoutes).sort());
+    const topLevelRoutes = listSiblingRoutes("/api/commands")
+      .filter((route) => route.includes(" /api/"))
+      .map((route) => route.replace(" /api/", " /"));
+    const routes = [...topLevelRoutes, ...listSiblingRoutes("/strips")];
+    expect(routes.sort()).toEqual(Object.keys(authenticatedRoutes).sort());
   });
 
   test.each(Object.entries(authenticatedRoutes))("%s refuses a stranger", async (route, body) => {

@@ -37,7 +37,9 @@ export function createTokenAuthenticator({
   commandDatabase: database,
 }: Pick<ServerContext, "settings" | "clock" | "commandDatabase">): TokenAuthenticator {
   // In a cluster another process can end a session, so only the database knows.
-  const cache = settings.cluster ? null : new LRUCache<string, ActiveSession>({ max: MAXIMUM_CACHED_SESSIONS });
+  const sessionsByToken = settings.cluster
+    ? null
+    : new LRUCache<string, ActiveSession>({ max: MAXIMUM_CACHED_SESSIONS });
   const userIdsInvalidatedDuringQuery = new Set<string>();
 
   function isUseRecorded(session: ActiveSession): boolean {
@@ -53,7 +55,8 @@ export function createTokenAuthenticator({
     return sessions;
   }
 
-  const findSession = createBatcher<string, Caller | null>(async (tokenHashes) => {
+  const findSession = createBatcher<string, Caller | null>(async (tokens) => {
+    const tokenHashes = tokens.map(hashSecret);
     let sessions: ActiveSession[];
     // A row read just before its deletion can arrive after the invalidation, so such a result is read again.
     do {
@@ -61,23 +64,24 @@ export function createTokenAuthenticator({
       sessions = await querySessions([...new Set(tokenHashes)]);
     } while (sessions.some((session) => userIdsInvalidatedDuringQuery.has(session.userId)));
 
-    for (const session of sessions) cache?.set(session.tokenHash, session);
     const sessionsByTokenHash = new Map(sessions.map((session) => [session.tokenHash, session]));
-    return tokenHashes.map((tokenHash) => sessionsByTokenHash.get(tokenHash) ?? null);
+    const results = tokenHashes.map((tokenHash) => sessionsByTokenHash.get(tokenHash));
+    // Setting `undefined` deletes the entry.
+    tokens.forEach((token, index) => sessionsByToken?.set(token, results[index]));
+    return results.map((session) => session ?? null);
   });
 
   return {
     authenticateToken(token) {
-      const tokenHash = hashSecret(token);
-      const cachedSession = cache?.get(tokenHash);
-      return cachedSession && isUseRecorded(cachedSession) ? Promise.resolve(cachedSession) : findSession(tokenHash);
+      const cachedSession = sessionsByToken?.get(token);
+      return cachedSession && isUseRecorded(cachedSession) ? Promise.resolve(cachedSession) : findSession(token);
     },
 
     invalidateUser(userId) {
       userIdsInvalidatedDuringQuery.add(userId);
-      if (!cache) return;
-      const userSessions = [...cache.values()].filter((session) => session.userId === userId);
-      for (const session of userSessions) cache.delete(session.tokenHash);
+      if (!sessionsByToken) return;
+      const userEntries = [...sessionsByToken].filter(([, session]) => session.userId === userId);
+      for (const [token] of userEntries) sessionsByToken.delete(token);
     },
   };
 }

@@ -1,5 +1,6 @@
 import { commandMessageSchema, toAction } from "@qabas/contract";
-import type { Router } from "express";
+import type { RequestHandler, Router } from "express";
+import * as z from "zod";
 import type { ServerContext } from "../context.ts";
 import { requireFound } from "../http/api-error.ts";
 import { getCaller } from "../http/caller.ts";
@@ -9,9 +10,12 @@ import { findCommand } from "./command-queries.ts";
 import type { CommandService } from "./command-service.ts";
 import { toCommand } from "./stored-command.ts";
 
-export function addCommandRoutes({ database, clock }: ServerContext, router: Router, commands: CommandService): void {
-  router.post("/commands", async (request, response) => {
-    const message = parseInput(commandMessageSchema, request.body);
+const commandBodySchema = z.compile(commandMessageSchema);
+
+/** Handles `POST /api/commands`. */
+export function createCommandHandler({ clock }: ServerContext, commands: CommandService): RequestHandler {
+  return async (request, response) => {
+    const message = parseInput(commandBodySchema, request.body);
     const { createdAt, deadline } = parseLifetime(request, clock.now());
     const command = await commands.submitCommand({
       userId: getCaller(response).userId,
@@ -29,8 +33,10 @@ export function addCommandRoutes({ database, clock }: ServerContext, router: Rou
       .status(202)
       .setHeader("Content-Type", "application/json")
       .end(JSON.stringify(toCommand(command)));
-  });
+  };
+}
 
+export function addCommandRoutes({ database }: ServerContext, router: Router): void {
   router.get("/commands/:cmdId", async (request, response) => {
     const command = await findCommand(database, getCaller(response).userId, request.params.cmdId);
     response.json(toCommand(requireFound(command, "command")));

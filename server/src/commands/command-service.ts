@@ -49,8 +49,9 @@ export class CommandService {
   private async acceptCommands(requests: CommandRequest[]): Promise<InsertResult[]> {
     const results = await insertCommands(this.context.commandDatabase, requests);
     const accepted = results.filter((result) => result.refusal === null);
-    // Every strip is written to before any phone, so that relays move while phones are being notified.
     for (const { command } of accepted) this.deliverCommand(command);
+    // Strip sockets are corked until the next tick. Phones come after that, so that no relay waits for them.
+    await new Promise((resolve) => process.nextTick(resolve));
     for (const { command, serial } of accepted)
       this.context.live.sendCommand(toCommandMessage(command, serial), command);
     return results;

@@ -12,6 +12,7 @@ const PREFLIGHT_CACHE_SECONDS = 7200;
 interface HttpParts {
   routers: ApiRouters;
   guard: AccessGuard;
+  commandHandler: RequestHandler;
   webHandler: RequestHandler;
 }
 
@@ -43,7 +44,7 @@ const setPageHeaders = helmet({
 export function configureHttpApp(
   app: Express,
   context: ServerContext,
-  { routers, guard, webHandler }: HttpParts,
+  { routers, guard, commandHandler, webHandler }: HttpParts,
 ): void {
   // Every body is JSON, whatever its Content-Type says.
   const parseJson = express.json({ limit: LIMITS.requestBytes, type: () => true });
@@ -67,6 +68,8 @@ export function configureHttpApp(
 
   app.disable("etag").disable("x-powered-by");
   app.set("trust proxy", context.settings.trustProxy ?? false);
+  // The busiest route is matched first, without a pass through the nested routers.
+  app.post("/api/commands", setApiHeaders, parseJson, requireCaller, commandHandler);
   const api = Router().use(setApiHeaders, requireDatabase, parseJson);
   api.use(routers.anonymous, requireCaller, routers.authenticated, rejectUnknownPath);
   app.use("/api", api);

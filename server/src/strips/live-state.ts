@@ -49,33 +49,38 @@ function sumWatts(outlets: LiveOutlet[]): number | null {
   return Math.round(outlets.reduce((total, outlet) => total + (outlet.watts ?? 0), 0) * 1000) / 1000;
 }
 
+/** A reading holds until the next, but a meter that keeps giving no valid one must not go on counting energy. */
+function updateMeter(
+  state: LiveState,
+  meterIndex: number,
+  reading: number | undefined,
+  previous: number | null,
+): number | null {
+  if (reading !== undefined) state.meterReadTimes[meterIndex] = state.lastSeenAt;
+  const isCurrent = state.lastSeenAt - (state.meterReadTimes[meterIndex] ?? 0) <= TIMINGS.offlineAfterMs;
+  return isCurrent ? (reading ?? previous) : null;
+}
+
 /** Merges a full or partial report. An outlet reported off without a reading draws 0 W. */
 export function applyReport(state: LiveState, report: StripReport, metering: Metering): LiveState {
-  const { lastSeenAt } = state;
   const outlets = [...state.outlets];
-  const meterReadTimes = [...state.meterReadTimes];
-
-  // A reading holds until the next, but a meter that keeps giving no valid one must not go on counting energy.
-  function readMeter(meterIndex: number, reading: number | undefined, previous: number | null): number | null {
-    if (reading !== undefined) meterReadTimes[meterIndex] = lastSeenAt;
-    const isCurrent = lastSeenAt - (meterReadTimes[meterIndex] ?? 0) <= TIMINGS.offlineAfterMs;
-    return isCurrent ? (reading ?? previous) : null;
-  }
+  const next = { lastSeenAt: state.lastSeenAt, watts: state.watts, outlets, meterReadTimes: [...state.meterReadTimes] };
 
   for (const { index, on, watts } of report.outlets) {
     const outlet = outlets[index];
     if (!outlet) continue;
+    const reading = watts ?? (on === false ? 0 : undefined);
     outlets[index] = {
       state: on === undefined ? outlet.state : toAction(on),
       lastKnownState: on === undefined ? outlet.lastKnownState : toAction(on),
-      watts: metering.metersOutlets ? readMeter(index, watts ?? (on === false ? 0 : undefined), outlet.watts) : null,
+      watts: metering.metersOutlets ? updateMeter(next, index, reading, outlet.watts) : null,
     };
   }
 
   const hasStripMeter = metering.supportsMetering && !metering.metersOutlets;
   const stripReading = report.totalWatts ?? (outlets.every((outlet) => outlet.state === "off") ? 0 : undefined);
-  const watts = hasStripMeter ? readMeter(0, stripReading, state.watts) : sumWatts(outlets);
-  return { lastSeenAt, watts, outlets, meterReadTimes };
+  next.watts = hasStripMeter ? updateMeter(next, 0, stripReading, state.watts) : sumWatts(outlets);
+  return next;
 }
 
 /** What phones are told. An offline strip's outlets are unknown, whatever it last stated. */

@@ -5,11 +5,15 @@ import type { StripChannel, Translation, Translator } from "./translator.ts";
 
 const statedSerialSchema = z.string().toUpperCase();
 // `ts` and `online` are not read: the server's clock decides both.
-const reportSchema = z.object({
-  serial: statedSerialSchema,
-  outlets: z.array(z.object({ i: outletIndexSchema, on: z.boolean(), w: z.unknown().optional() })),
-});
-const ackSchema = z.object({ cmdId: callerIdSchema, ok: z.boolean(), serial: statedSerialSchema.optional() });
+const reportSchema = z.compile(
+  z.object({
+    serial: statedSerialSchema,
+    outlets: z.array(z.object({ i: outletIndexSchema, on: z.boolean(), w: z.unknown().optional() })),
+  }),
+);
+const ackSchema = z.compile(
+  z.object({ cmdId: callerIdSchema, ok: z.boolean(), serial: statedSerialSchema.optional() }),
+);
 
 export class QabasTranslator implements Translator {
   // The login was issued for one serial, and every command names it.
