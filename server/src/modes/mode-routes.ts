@@ -7,7 +7,7 @@ import type { ModeStore } from "./mode-store.ts";
 
 export function addModeRoutes({ live }: ServerContext, router: Router, modes: ModeStore): void {
   router.get("/modes", async (_request, response) => {
-    response.json(await modes.listModes({ userId: getCaller(response).userId }));
+    response.json(await modes.listModes(getCaller(response).userId));
   });
 
   router.post("/modes", async (request, response) => {

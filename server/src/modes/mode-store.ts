@@ -3,12 +3,22 @@ import { LIMITS, type Mode, type ModeEntry, type ModeInput } from "@qabas/contra
 import { DataTypes, type Transaction } from "sequelize";
 import type { ServerContext } from "../context.ts";
 import { createWithinQuota } from "../db/account-quota.ts";
+import { queryPrepared } from "../db/query.ts";
 import type { TableModel } from "../db/table-model.ts";
 import { groupBy } from "../group-by.ts";
 import { ApiError, requireFound } from "../http/api-error.ts";
 
 type ModeRow = Omit<Mode, "entries"> & { createdAt: Date };
 type ModeEntryRow = ModeEntry & { modeId: string; position: number };
+
+const READ_MODE_SQL = `
+  SELECT id, user_id AS "userId", name, (
+    SELECT coalesce(json_agg(entry), '[]') FROM (
+      SELECT strip_id AS "stripId", outlet_index AS "outletIndex", state FROM mode_entries
+      WHERE mode_id = modes.id ORDER BY position
+    ) AS entry
+  ) AS entries
+  FROM modes WHERE user_id = $1 AND id = $2`;
 
 export class ModeStore {
   private readonly Mode: TableModel<ModeRow>;
@@ -31,12 +41,12 @@ export class ModeStore {
   }
 
   /** Oldest first. */
-  async listModes(filter: { userId: string; id?: string }): Promise<Mode[]> {
-    const modes = await this.Mode.findAll({ where: filter, order: ["createdAt", "id"], raw: true });
+  async listModes(userId: string): Promise<Mode[]> {
+    const modes = await this.Mode.findAll({ where: { userId }, order: ["createdAt", "id"], raw: true });
     const where = { modeId: modes.map((mode) => mode.id) };
     const entryRows = await this.ModeEntry.findAll({ where, order: ["position"], raw: true });
     const rowsByModeId = groupBy(entryRows, (row) => row.modeId);
-    return modes.map(({ id, userId, name }) => ({
+    return modes.map(({ id, name }) => ({
       id,
       userId,
       name,
@@ -45,7 +55,7 @@ export class ModeStore {
   }
 
   async findMode(userId: string, id: string): Promise<Mode> {
-    const [mode] = await this.listModes({ userId, id });
+    const [mode] = await queryPrepared<Mode>(this.context.database, "read_mode", READ_MODE_SQL, [userId, id]);
     return requireFound(mode, "mode");
   }
 

@@ -24,7 +24,8 @@ export interface RunPlan {
 interface PlanOptions {
   /** An All off that covers every outlet of a strip goes out as one command. */
   isAllOff: boolean;
-  createCommandId: () => string;
+  /** Unique to the run. Ids that share it are neighbours in the index, so a run writes to few of its pages. */
+  commandIdPrefix: string;
 }
 
 function getSkipReason(entry: ModeEntry, target: RunTarget): "protected" | "offline" | null {
@@ -38,7 +39,7 @@ export function planRun(requested: ModeEntry[], targets: Map<string, RunTarget>,
   const wholeStripCommandIds = new Map<string, string>();
 
   function addCommand({ serial }: RunTarget, outletIndex: number | null, action: ModeEntry["state"]): string {
-    const id = options.createCommandId();
+    const id = `${options.commandIdPrefix}_${plan.commands.length}`;
     plan.commands.push({ id, serial, outletIndex, action });
     return id;
   }

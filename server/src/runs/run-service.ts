@@ -84,7 +84,7 @@ export class RunService {
     const { userId, id, kind } = request;
     const isAllOff = kind === "stripAllOff" || kind === "locationAllOff";
     const targets = await this.readTargets(request.entries);
-    const plan = planRun(request.entries, targets, { isAllOff, createCommandId: randomUUID });
+    const plan = planRun(request.entries, targets, { isAllOff, commandIdPrefix: randomUUID() });
     const row: RunRow = {
       userId,
       id,
