@@ -3,6 +3,7 @@ import pg from "pg";
 import type { Logger } from "pino";
 import type { Server } from "socket.io";
 import { CONNECT_TIMEOUT_MS } from "../db/database.ts";
+import { batchNotifications } from "./notify-batching.ts";
 
 /** Connects `io` to the other processes. Returns the function that disconnects it. */
 export function connectClusterAdapter(io: Server, databaseUrl: string, logger: Logger): () => Promise<void> {
@@ -24,7 +25,7 @@ export function connectClusterAdapter(io: Server, databaseUrl: string, logger: L
       if (client.listenerCount("notification") > 0) client.release(true);
     });
   });
-  io.adapter(createAdapter(pool, { errorHandler: logError }));
+  io.adapter(createAdapter(batchNotifications(pool), { errorHandler: logError }));
   return async () => {
     await io.sockets.adapter.close();
     await pool.end();

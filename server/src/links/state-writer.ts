@@ -65,12 +65,14 @@ export class StateWriter {
     });
 
     const rowsByPosition = new Map(rows.map((row) => [row.position, row]));
+    const staleStripIds: string[] = [];
     updates.forEach((update, position) => {
       const row = rowsByPosition.get(position);
       if (row) this.announceUpdate(update, row);
-      // The strip has a newer connection or was deleted, which its holder finds out on this hint.
-      else this.context.hints.broadcast("stripsChanged", [update.strip.id]);
+      else staleStripIds.push(update.strip.id);
     });
+    // Each has a newer connection or was deleted, which its holder finds out on this hint.
+    if (staleStripIds.length > 0) this.context.hints.broadcast("stripsChanged", staleStripIds);
   }
 
   private requeueUpdate(source: StateSource, failed: QueuedUpdate): void {
