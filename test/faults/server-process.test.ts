@@ -2,7 +2,7 @@ import { afterAll, expect, onTestFinished, test } from "vitest";
 import { sendCommand, switchOutlet, waitForOutcome } from "../support/commands.ts";
 import { queryDatabase } from "@qabas/dev/database.ts";
 import { createTestDatabase, pairStrip, registerAccount } from "../support/index.ts";
-import { spawnEntryPoint, startServerProcess } from "../support/server-process.ts";
+import { spawnScript, startServerProcess } from "../support/server-process.ts";
 
 const database = await createTestDatabase();
 const environment = { DATABASE_URL: database.url, LOG_LEVEL: "debug" };
@@ -54,14 +54,14 @@ test("the log is JSON lines without passwords, tokens or strip secrets", async (
 
 test("release-serial frees a serial for another account", async () => {
   const { strip } = await setUp();
-  const release = spawnEntryPoint("release-serial.ts", environment, [strip.serial.toLowerCase()]);
+  const release = spawnScript("release-serial", environment, [strip.serial.toLowerCase()]);
   expect(await release.exitCode).toBe(0);
   const newOwner = await registerAccount(server);
   expect((await newOwner.post("/api/pairings", { serial: strip.serial })).status).toBe(201);
 });
 
 test("a second process on the database exits with one line that names the cause", async () => {
-  const second = spawnEntryPoint("main.ts", { ...environment, PORT: "0", MQTT_PORT: "0" });
+  const second = spawnScript("start", { ...environment, PORT: "0", MQTT_PORT: "0" });
   expect(await second.exitCode).toBe(1);
   expect(second.getOutput()).toMatch(/^qabas: another Qabas process is using this database.*\n$/);
 });

@@ -1,15 +1,17 @@
 import { spawn, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
+import { readFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import { waitUntil } from "@qabas/dev/wait-until.ts";
 import { findFreePort } from "./free-port.ts";
 
 const PROJECT_DIRECTORY = fileURLToPath(new URL("../..", import.meta.url));
 const START_TIMEOUT_MS = 50_000;
+const { scripts } = JSON.parse(readFileSync(`${PROJECT_DIRECTORY}/package.json`, "utf8"));
 
-/** Runs one of the server's entry points as its npm script does, and collects its output. */
-export function spawnEntryPoint(fileName: string, environment: Record<string, string>, parameters: string[] = []) {
-  const child = spawn(process.execPath, ["--import", "tsx", `server/src/${fileName}`, ...parameters], {
+/** Runs the command of an npm script, without npm as a parent process, and collects its output. */
+export function spawnScript(name: string, environment: Record<string, string>, parameters: string[] = []) {
+  const child = spawn("sh", ["-c", `${scripts[name]} "$@"`, name, ...parameters], {
     cwd: PROJECT_DIRECTORY,
     env: { ...process.env, ...environment },
     stdio: ["ignore", "pipe", "pipe"],
@@ -40,7 +42,7 @@ export class ServerProcess {
   }
 
   async start() {
-    const { child } = (this.running = spawnEntryPoint("main.ts", this.environment));
+    const { child } = (this.running = spawnScript("start", this.environment));
     const isHealthy = async () => {
       if (child.exitCode !== null) throw new Error(`The server exited with code ${child.exitCode}: ${this.output}`);
       const response = await fetch(`${this.url}/health`, { headers: { Connection: "close" } }).catch(() => null);
