@@ -4,12 +4,11 @@ import { createServer, type AddressInfo, type Server, type Socket } from "node:n
 import { createSecureContext, TLSSocket } from "node:tls";
 import type { Logger } from "pino";
 import type { Clock } from "../clock.ts";
+import { LISTEN_BACKLOG } from "../listen-backlog.ts";
 import type { Settings } from "../settings.ts";
 import { startBroker } from "./broker.ts";
 import type { GatewayHandlers } from "./types.ts";
 
-// After a restart every strip reconnects at once, which overflows Node's default of 511.
-const LISTEN_BACKLOG = 4096;
 // TCP keepalive detects a dead peer that connected with MQTT keepalive turned off.
 const SOCKET_OPTIONS = { noDelay: true, keepAlive: true, keepAliveInitialDelay: 120_000 };
 

@@ -3,11 +3,11 @@ import http from "node:http";
 import https from "node:https";
 import { isIPv6, type AddressInfo } from "node:net";
 import type { Express } from "express";
+import { LISTEN_BACKLOG } from "../listen-backlog.ts";
 import type { Settings } from "../settings.ts";
 
 // Longer than the idle timeout of common proxies, so that the proxy is the side that closes.
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
-const LISTEN_BACKLOG = 4096;
 
 export function createHttpServer(app: Express, tls: Settings["tls"]): http.Server {
   // Express replaces the prototype of every request and response, which deoptimises all code that touches them.
