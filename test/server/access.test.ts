@@ -142,7 +142,7 @@ describe("routes", () => {
     const topLevelRoutes = listSiblingRoutes("/api/commands")
       .filter((route) => route.includes(" /api/"))
       .map((route) => route.replace(" /api/", " /"));
-    const routes = [...topLevelRoutes, ...listSiblingRoutes("/strips")];
+    const routes = [...topLevelRoutes, ...listSiblingRoutes("/commands/:cmdId")];
     expect(routes.sort()).toEqual(Object.keys(authenticatedRoutes).sort());
   });
 
