@@ -23,20 +23,27 @@ export function createRefusalError(refusal: Refusal | "expired"): ApiError {
 
 /** The only way to switch an outlet. Taps, modes, schedules and timers all come through here. */
 export class CommandService {
-  private readonly acceptCommand: (request: CommandRequest) => Promise<InsertResult>;
+  private readonly insertCommand: (request: CommandRequest) => Promise<InsertResult>;
 
   constructor(
     private readonly context: ServerContext,
     private readonly deliverCommand: (command: StoredCommand) => void,
   ) {
-    this.acceptCommand = createBatcher((requests) => this.acceptCommands(requests));
+    this.insertCommand = createBatcher((requests) => insertCommands(context.commandDatabase, requests));
   }
 
   /** Stores the command and then sends it. A repeated request returns the stored command. */
   async submitCommand(request: CommandRequest): Promise<StoredCommand> {
     if (hasExpired(request)) return this.findRepeatOrRefuse(request, "expired");
-    const result = await this.acceptCommand(request);
-    return result.refusal ? this.findRepeatOrRefuse(request, result.refusal) : result.command;
+    const result = await this.insertCommand(request);
+    if (result.refusal) return this.findRepeatOrRefuse(request, result.refusal);
+
+    const { command } = result;
+    this.deliverCommand(command);
+    // The strip's socket is corked until the next tick. Phones come after that, so that no relay waits for them.
+    await new Promise((resolve) => process.nextTick(resolve));
+    this.context.live.sendCommand(toCommandMessage(command, request.serial), command);
+    return command;
   }
 
   /** Ends overdue commands that no connection is ending: their strip is disconnected, or their process died. */
@@ -44,17 +51,6 @@ export class CommandService {
     const { commandDatabase, clock, live } = this.context;
     for (const { id, stripId } of await expireOverdueCommands(commandDatabase, clock.now()))
       live.sendTimeout(id, stripId);
-  }
-
-  private async acceptCommands(requests: CommandRequest[]): Promise<InsertResult[]> {
-    const results = await insertCommands(this.context.commandDatabase, requests);
-    const accepted = results.filter((result) => result.refusal === null);
-    for (const { command } of accepted) this.deliverCommand(command);
-    // Strip sockets are corked until the next tick. Phones come after that, so that no relay waits for them.
-    await new Promise((resolve) => process.nextTick(resolve));
-    for (const { command, serial } of accepted)
-      this.context.live.sendCommand(toCommandMessage(command, serial), command);
-    return results;
   }
 
   private async findRepeatOrRefuse(request: CommandRequest, refusal: Refusal | "expired"): Promise<StoredCommand> {

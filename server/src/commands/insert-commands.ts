@@ -19,7 +19,7 @@ export interface CommandRequest {
 }
 
 export type Refusal = "not_found" | "invalid" | "strip_offline" | "outlet_protected" | "too_many_pending" | "id_taken";
-export type InsertResult = { refusal: null; command: StoredCommand; serial: string } | { refusal: Refusal };
+export type InsertResult = { refusal: null; command: StoredCommand } | { refusal: Refusal };
 type InsertRow = { refusal: null; stripId: string; sequence: number } | { refusal: Refusal };
 
 // The lock on a strip makes its commands commit in sequence order, also across processes.
@@ -74,7 +74,7 @@ function toInsertResult(request: CommandRequest, row: InsertRow): InsertResult {
     deadline: request.deadline,
     ackedAt: null,
   };
-  return { refusal: null, command, serial: request.serial };
+  return { refusal: null, command };
 }
 
 /** Checks and stores a batch of commands in one statement. Returns one result per request, by index. */
