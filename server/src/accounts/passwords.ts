@@ -38,8 +38,7 @@ async function comparePassword(password: string, passwordHash: string | null): P
 export async function verifyPassword({ limits }: AccountContext, attempt: PasswordAttempt): Promise<boolean> {
   const limitKey = `${attempt.ipAddress} ${attempt.email}`;
   // Checked before the hash, for a quick refusal, and counted after it, so that concurrent attempts count exactly.
-  await limits.wrongPasswords.consume(limitKey);
-  await limits.wrongPasswords.refund(limitKey);
+  await limits.wrongPasswords.requireCapacity(limitKey);
   const isCorrect = await comparePassword(attempt.password, attempt.passwordHash);
   await limits.wrongPasswords.consume(limitKey);
   if (isCorrect) await limits.wrongPasswords.refund(limitKey);

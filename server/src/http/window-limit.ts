@@ -16,13 +16,22 @@ export class WindowLimit {
   /** Counts one operation, or throws `too_many_requests`. */
   async consume(key: string): Promise<void> {
     await this.limiter.consume(key).catch(() => {
-      const { points, duration } = this.limiter;
-      throw new ApiError("too_many_requests", `more than ${points} ${this.operationName} in ${duration} seconds`);
+      throw this.createLimitError();
     });
+  }
+
+  /** Throws `too_many_requests` if `consume` would, and counts nothing. */
+  async requireCapacity(key: string): Promise<void> {
+    if ((await this.limiter.get(key))?.remainingPoints === 0) throw this.createLimitError();
   }
 
   /** Takes back one counted operation. */
   async refund(key: string): Promise<void> {
     await this.limiter.reward(key);
+  }
+
+  private createLimitError(): ApiError {
+    const { points, duration } = this.limiter;
+    return new ApiError("too_many_requests", `more than ${points} ${this.operationName} in ${duration} seconds`);
   }
 }
