@@ -12,7 +12,7 @@ import { useUnreadCount } from "../state/notifications-store";
 import { Badge } from "../ui/Badge";
 import type { IconComponent } from "../ui/icons";
 import { Text } from "../ui/Text";
-import { colors, fonts, MAXIMUM_BAR_FONT_SCALE, radii, sizes, spacing, tones } from "../ui/theme";
+import { colors, fonts, radii, sizes, spacing, tones } from "../ui/theme";
 import { TAB_NAMES, type TabName } from "./routes";
 
 const MAXIMUM_BADGE_COUNT = 99;
@@ -85,7 +85,7 @@ function TabButton({ name, isSelected, unreadCount, onPress }: TabButtonProps): 
         variant="caption"
         color={isSelected ? colors.bright : colors.textSecondary}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAXIMUM_BAR_FONT_SCALE}
+
         style={[styles.title, isSelected && styles.selectedTitle]}
       >
         {title}
@@ -94,7 +94,7 @@ function TabButton({ name, isSelected, unreadCount, onPress }: TabButtonProps): 
         <View style={styles.badge} testID="unread-badge">
           <Badge
             tone="danger"
-            maximumFontScale={MAXIMUM_BAR_FONT_SCALE}
+
             label={unreadCount > MAXIMUM_BADGE_COUNT ? `+${MAXIMUM_BADGE_COUNT}` : `${unreadCount}`}
           />
         </View>
@@ -127,5 +127,5 @@ const styles = StyleSheet.create({
   },
   title: { fontSize: 12 },
   selectedTitle: { fontFamily: fonts.bold },
-  badge: { position: "absolute", top: 4, start: "50%", marginStart: 7 },
+  badge: { position: "absolute", top: 4, start: "50%", marginStart: 3 },
 });

@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 import { useConfirmStore } from "./confirm";
 import { ConfirmHost } from "./ConfirmHost";
+import { FontScaleProvider } from "./font-scale";
 import { GluestackUIProvider } from "./gluestack";
 import { Layer } from "./Layer";
 import { useIsSheetOpen } from "./Sheet";
@@ -32,11 +33,13 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
       <View {...webDirection} style={styles.page}>
         <StatusBar style="light" />
         <SafeAreaProvider>
-          <GluestackUIProvider config={gluestackConfig} colorMode="dark">
-            <Layers>{children}</Layers>
-            <ToastHost />
-            <ConfirmHost />
-          </GluestackUIProvider>
+          <FontScaleProvider>
+            <GluestackUIProvider config={gluestackConfig} colorMode="dark">
+              <Layers>{children}</Layers>
+              <ToastHost />
+              <ConfirmHost />
+            </GluestackUIProvider>
+          </FontScaleProvider>
         </SafeAreaProvider>
       </View>
     </GestureHandlerRootView>

@@ -1,29 +1,32 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { useScaledFontSize } from "./font-scale";
 import { Badge as GluestackBadge } from "./gluestack";
 import type { IconComponent } from "./icons";
 import { Text } from "./Text";
-import { colors, MAXIMUM_FONT_SCALE, radii, spacing, tones, type Tone } from "./theme";
+import { colors, radii, spacing, tones, type Tone } from "./theme";
+
+const FONT_SIZE = 12;
 
 interface BadgeProps {
   label: string;
   icon?: IconComponent;
   /** Fills the badge. Without it, the badge is outlined. */
   tone?: Tone;
-  maximumFontScale?: number;
 }
 
-export function Badge({ label, icon: Icon, tone, maximumFontScale = MAXIMUM_FONT_SCALE }: BadgeProps): ReactElement {
+export function Badge({ label, icon: Icon, tone }: BadgeProps): ReactElement {
   const color = tone ? tones[tone].text : colors.text;
+  const iconSize = useScaledFontSize(FONT_SIZE);
   const fill = tone && { backgroundColor: tones[tone].face, borderColor: tones[tone].face };
   return (
     <GluestackBadge style={StyleSheet.flatten([styles.badge, fill])}>
-      {Icon && <Icon color={color} size={12} />}
+      {Icon && <Icon color={color} size={iconSize} />}
       <Text
         variant="caption"
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={maximumFontScale}
+
         style={styles.label}
       >
         {label}
@@ -43,5 +46,5 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderRadius: radii.pill,
   },
-  label: { fontSize: 12 },
+  label: { fontSize: FONT_SIZE },
 });

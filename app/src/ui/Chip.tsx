@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import type { IconComponent } from "./icons";
 import { Text } from "./Text";
-import { colors, radii, sizes, spacing, tones } from "./theme";
+import { colors, sizes, spacing, tones } from "./theme";
 
 interface ChipProps {
   label: string;
@@ -35,7 +35,7 @@ export function Chip({
           style={[styles.chip, { backgroundColor: pressed ? tone.pressed : tone.face }, isSelected && styles.selected]}
         >
           {Icon && <Icon color={tone.text} size={16} />}
-          <Text variant="smallLabel" color={tone.text} numberOfLines={1} style={styles.label}>
+          <Text variant="smallLabel" color={tone.text} style={styles.label}>
             {label}
           </Text>
         </View>
@@ -45,7 +45,7 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, maxWidth: "100%", justifyContent: "center" },
+  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, maxWidth: "100%", paddingVertical: spacing.xs },
   chip: {
     flexDirection: "row",
     alignItems: "center",
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: 40,
     paddingHorizontal: spacing.lg,
-    borderRadius: radii.pill,
+    borderRadius: sizes.touchTarget / 2,
     borderWidth: 1,
     borderColor: colors.divider,
   },

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { Button } from "./Button";
 import { ButtonRow } from "./ButtonRow";
 import { answerConfirmation, useConfirmStore } from "./confirm";
+import { BarFontScale } from "./font-scale";
 import { AlertDialog, AlertDialogContent } from "./gluestack";
 import { Text } from "./Text";
 import { colors, radii, spacing } from "./theme";
@@ -20,16 +21,18 @@ export function ConfirmHost(): ReactElement | null {
   return (
     <AlertDialog isOpen onClose={cancelConfirmation} style={styles.backdrop}>
       <AlertDialogContent role="alertdialog" aria-label={title} style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.texts}>
+        <ScrollView persistentScrollbar contentContainerStyle={styles.texts}>
           <Text variant="heading" role="heading">
             {title}
           </Text>
           {message ? <Text>{message}</Text> : null}
         </ScrollView>
-        <ButtonRow>
-          <Button label={cancelLabel} tone="off" onPress={cancelConfirmation} />
-          <Button label={confirmLabel} tone={tone} onPress={() => answerConfirmation(true)} />
-        </ButtonRow>
+        <BarFontScale>
+          <ButtonRow>
+            <Button label={cancelLabel} tone="off" onPress={cancelConfirmation} />
+            <Button label={confirmLabel} tone={tone} onPress={() => answerConfirmation(true)} />
+          </ButtonRow>
+        </BarFontScale>
       </AlertDialogContent>
     </AlertDialog>
   );
@@ -46,7 +49,7 @@ const styles = StyleSheet.create({
   dialog: {
     width: "100%",
     maxWidth: 420,
-    maxHeight: "85%",
+    maxHeight: "90%",
     gap: spacing.xl,
     padding: 20,
     borderRadius: radii.lg,

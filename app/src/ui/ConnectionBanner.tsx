@@ -9,7 +9,7 @@ import { IconButton } from "./IconButton";
 import { columnStyles } from "./metrics";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
-import { colors, MAXIMUM_BAR_FONT_SCALE, sizes, spacing } from "./theme";
+import { colors, sizes, spacing } from "./theme";
 import { setToastInset } from "./toast";
 import { useAlertAnnouncement } from "./use-alert-announcement";
 
@@ -49,10 +49,10 @@ function OutageBanner({ status }: { status: Exclude<ConnectionStatus, "live"> })
           <CloudOff color={colors.onAccent} size={sizes.icon} />
         )}
         <View style={styles.texts}>
-          <Text variant="smallLabel" maxFontSizeMultiplier={MAXIMUM_BAR_FONT_SCALE} color={colors.onAccent}>
+          <Text variant="smallLabel" color={colors.onAccent}>
             {title}
           </Text>
-          <Text variant="caption" maxFontSizeMultiplier={MAXIMUM_BAR_FONT_SCALE} color={colors.onAccent}>
+          <Text variant="caption" color={colors.onAccent}>
             {t("home.connection.consequence")}
           </Text>
         </View>

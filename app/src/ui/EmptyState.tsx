@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button, type ButtonProps } from "./Button";
 import type { IconComponent } from "./icons";
+import { useIsTextOversized } from "./metrics";
 import { Text } from "./Text";
 import { colors, radii, sizes, spacing } from "./theme";
 
@@ -21,11 +22,14 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactElement {
+  const isTextOversized = useIsTextOversized();
   return (
-    <View style={styles.container}>
-      <View style={styles.emblem}>
-        <Icon color={iconColor} size={40} strokeWidth={1.6} />
-      </View>
+    <View style={[styles.container, isTextOversized && styles.fullWidth]}>
+      {!isTextOversized && (
+        <View style={styles.emblem}>
+          <Icon color={iconColor} size={40} strokeWidth={1.6} />
+        </View>
+      )}
       <Text variant="heading" isCentered>
         {title}
       </Text>
@@ -54,6 +58,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingBottom: sizes.touchTarget,
   },
+  fullWidth: { paddingHorizontal: 0 },
   emblem: {
     alignSelf: "center",
     marginBottom: spacing.sm,

@@ -1,10 +1,11 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { use, useState, type ComponentType, type ReactElement, type ReactNode, type Ref } from "react";
 import { Platform, StyleSheet, View, type TextInput, type TextInputProps } from "react-native";
+import { useScaledFontSize } from "./font-scale";
 import { Input as InputFrame, InputField } from "./gluestack";
 import type { IconComponent } from "./icons";
 import { SheetContext } from "./sheet-context";
-import { colors, fonts, MAXIMUM_FONT_SCALE, radii, spacing } from "./theme";
+import { colors, fonts, radii, spacing } from "./theme";
 
 type ControlProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -29,6 +30,7 @@ export function Input({
   ...props
 }: InputProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const fontSize = useScaledFontSize(isLarge ? 20 : 16);
   // A sheet rises above the keyboard only for its own input, which throws on blur in a browser.
   const isInNativeSheet = use(SheetContext) !== null && Platform.OS !== "web";
   const Control = (isInNativeSheet ? BottomSheetTextInput : InputField) as ComponentType<ControlProps>;
@@ -47,7 +49,7 @@ export function Input({
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.link}
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+        allowFontScaling={false}
         {...props}
         onFocus={(event) => {
           setIsFocused(true);
@@ -57,7 +59,13 @@ export function Input({
           setIsFocused(false);
           props.onBlur?.(event);
         }}
-        style={StyleSheet.flatten([styles.control, isLarge && styles.large, isLeftToRight && styles.leftToRight])}
+        style={StyleSheet.flatten([
+          styles.control,
+          { fontSize, minHeight: fontSize + (isLarge ? 40 : 32) },
+          isLarge && styles.large,
+          (isLarge || props.value === "") && styles.rightToLeft,
+          isLeftToRight && styles.leftToRight,
+        ])}
       />
       {trailing}
     </InputFrame>
@@ -79,18 +87,17 @@ const styles = StyleSheet.create({
   control: {
     flex: 1,
     minWidth: 0,
-    minHeight: 48,
     paddingHorizontal: spacing.md,
     paddingVertical: 0,
     color: colors.bright,
     fontFamily: fonts.regular,
-    fontSize: 16,
     textAlign: "right",
     // The frame shows the focus.
     outlineWidth: 0,
     outlineStyle: "solid",
   },
-  large: { minHeight: 60, fontFamily: fonts.bold, fontSize: 20, writingDirection: "rtl" },
+  large: { fontFamily: fonts.bold },
+  rightToLeft: { writingDirection: "rtl" },
   // Android has no `writingDirection`, and react-native-web rejects `direction`.
   leftToRight: { writingDirection: "ltr", ...Platform.select({ android: { direction: "ltr" } as const }) },
 });

@@ -2,6 +2,8 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import type { IconComponent } from "./icons";
+import { LineIcon } from "./LineIcon";
+import { useIsTextOversized } from "./metrics";
 import { Subtitle } from "./Subtitle";
 import { Text } from "./Text";
 import { colors, radii, sizes, spacing } from "./theme";
@@ -30,9 +32,14 @@ export function ListRow({
   onPress,
   ...props
 }: ListRowProps): ReactElement {
+  // Very large text leaves room for one thing beside it: the control, or else the icon.
+  const isTextOversized = useIsTextOversized();
   const content = (
     <>
-      {Icon && <Icon color={iconColor} size={sizes.icon} />}
+      {Icon && !isTextOversized && <Icon color={iconColor} size={sizes.icon} />}
+      {Icon && isTextOversized && !trailing && (
+        <LineIcon icon={Icon} color={iconColor} size={sizes.icon} variant="label" />
+      )}
       <View style={styles.texts}>
         <Text variant="label" color={props.titleColor}>
           {title}
@@ -52,7 +59,7 @@ export function ListRow({
           style={({ pressed }) => [styles.main, pressed && styles.pressed]}
         >
           {content}
-          {!trailing && <ChevronLeft color={colors.textSecondary} size={18} />}
+          {!trailing && !isTextOversized && <ChevronLeft color={colors.textSecondary} size={18} />}
         </Pressable>
       ) : (
         <View style={styles.main}>{content}</View>

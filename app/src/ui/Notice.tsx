@@ -4,6 +4,7 @@ import Info from "lucide-react-native/icons/info";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { LineIcon } from "./LineIcon";
 import { useAlertAnnouncement } from "./use-alert-announcement";
 import type { IconComponent } from "./icons";
 import { Text } from "./Text";
@@ -25,14 +26,11 @@ interface NoticeProps {
 /** An inline message. Screen readers announce an error when it appears. */
 export function Notice({ message, kind = "info", icon }: NoticeProps): ReactElement {
   const { color } = KINDS[kind];
-  const Icon = icon ?? KINDS[kind].icon;
   const isError = kind === "error";
   useAlertAnnouncement(isError ? message : undefined);
   return (
     <View role={isError ? "alert" : undefined} style={[styles.notice, isError && { borderColor: color }]}>
-      <View style={styles.icon}>
-        <Icon color={color} size={20} />
-      </View>
+      <LineIcon icon={icon ?? KINDS[kind].icon} color={color} size={20} variant="body" />
       <Text style={styles.message}>{message}</Text>
     </View>
   );
@@ -47,6 +45,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.divider,
   },
-  icon: { paddingTop: 2 },
   message: { flex: 1 },
 });

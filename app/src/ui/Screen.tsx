@@ -3,6 +3,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { BarFontScale } from "./font-scale";
 import { HeaderTitle } from "./HeaderTitle";
 import { IconButton } from "./IconButton";
 import { columnStyles, listContentStyles, type ContentWidth } from "./metrics";
@@ -47,7 +48,11 @@ export function Screen({
       ) : (
         <View style={styles.screen}>{children}</View>
       )}
-      {footer ? <View style={[columnStyles[width], styles.footer]}>{footer}</View> : null}
+      {footer ? (
+        <View style={[columnStyles[width], styles.footer]}>
+          <BarFontScale>{footer}</BarFontScale>
+        </View>
+      ) : null}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { BarFontScale } from "./font-scale";
 import { IconButton } from "./IconButton";
 import { Input } from "./Input";
 
@@ -15,17 +16,19 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Input
-      label={label}
-      placeholder={label}
-      icon={Search}
-      role="searchbox"
-      enterKeyHint="search"
-      autoCapitalize="none"
-      autoCorrect={false}
-      value={value}
-      onChangeText={onChange}
-      trailing={value !== "" && <IconButton label={t("common.clearSearch")} icon={X} onPress={() => onChange("")} />}
-    />
+    <BarFontScale>
+      <Input
+        label={label}
+        placeholder={label}
+        icon={Search}
+        role="searchbox"
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={value}
+        onChangeText={onChange}
+        trailing={value !== "" && <IconButton label={t("common.clearSearch")} icon={X} onPress={() => onChange("")} />}
+      />
+    </BarFontScale>
   );
 }

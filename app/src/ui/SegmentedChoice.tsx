@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import type { IconComponent } from "./icons";
+import { useIsStacked } from "./metrics";
 import { Text } from "./Text";
 import { colors, radii, spacing, tones, type Tone } from "./theme";
 
@@ -21,8 +22,9 @@ interface SegmentedChoiceProps<Value> {
 }
 
 export function SegmentedChoice<Value>({ label, options, value, onChange }: SegmentedChoiceProps<Value>): ReactElement {
+  const isStacked = useIsStacked();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isStacked && styles.wrappingTrack]}>
       {options.map(({ icon: Icon, tone = "primary", ...option }) => {
         const isSelected = option.value === value;
         const color = isSelected ? tones[tone].text : colors.textSecondary;
@@ -34,6 +36,7 @@ export function SegmentedChoice<Value>({ label, options, value, onChange }: Segm
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [
               styles.segment,
+              isStacked ? styles.fittedSegment : styles.equalSegment,
               pressed && styles.pressed,
               isSelected && { backgroundColor: tones[tone].face },
             ]}
@@ -51,8 +54,11 @@ export function SegmentedChoice<Value>({ label, options, value, onChange }: Segm
 
 const styles = StyleSheet.create({
   track: { flexDirection: "row", padding: spacing.xs, borderRadius: radii.md, backgroundColor: colors.inputBackground },
+  wrappingTrack: { flexWrap: "wrap" },
+  equalSegment: { flex: 1 },
+  // An equal share could be narrower than one word of large text.
+  fittedSegment: { flexGrow: 1 },
   segment: {
-    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

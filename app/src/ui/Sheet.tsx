@@ -12,6 +12,7 @@ import { Pressable, StyleSheet, View, type FlatListProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create, createStore, useStore } from "zustand";
 import { confirmDiscard } from "./confirm";
+import { BarFontScale } from "./font-scale";
 import { HeaderTitle } from "./HeaderTitle";
 import { IconButton } from "./IconButton";
 import { columnStyles } from "./metrics";
@@ -98,7 +99,7 @@ function SheetOverlay<Item>({
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       style={[columnStyles.readable, styles.footer, { paddingBottom }]}
     >
-      {footer}
+      <BarFontScale>{footer}</BarFontScale>
     </View>
   );
 

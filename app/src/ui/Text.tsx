@@ -1,23 +1,35 @@
 import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import { colors, MAXIMUM_FONT_SCALE, rightToLeftText, typography } from "./theme";
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
+import { useScaledFontSize } from "./font-scale";
+import { colors, rightToLeftText, typography } from "./theme";
 
-interface TextProps extends NativeTextProps {
+interface TextProps extends Omit<NativeTextProps, "maxFontSizeMultiplier"> {
   variant?: keyof typeof typography;
   color?: string;
   isCentered?: boolean;
 }
 
-export function Text({ variant = "body", color = colors.text, isCentered, style, ...props }: TextProps): ReactElement {
+/** Applies the font scale itself: on Android, `maxFontSizeMultiplier` limits the font size but not the line height. */
+export function Text({
+  variant = "body",
+  color = colors.text,
+  isCentered,
+  allowFontScaling = true,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { fontSize, lineHeight } = { ...typography[variant], ...StyleSheet.flatten(style) };
+  const scale = useScaledFontSize(fontSize) / fontSize;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+      allowFontScaling={false}
       style={[
         typography[variant],
         rightToLeftText,
         { color, minWidth: 0 },
         isCentered && { textAlign: "center" },
         style,
+        allowFontScaling && scale > 1 && { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
       ]}
       {...props}
     />

@@ -6,6 +6,7 @@ import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { BarFontScale } from "./font-scale";
 import { Toast } from "./gluestack";
 import { IconButton } from "./IconButton";
 import { columnStyles } from "./metrics";
@@ -27,9 +28,11 @@ export function ToastHost(): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={spacing.md - marginBottom} style={styles.host}>
       <View style={[columnStyles.readable, styles.stack, { marginBottom }]}>
-        {toasts.map((toast) => (
-          <ToastCard key={toast.id} {...toast} />
-        ))}
+        <BarFontScale>
+          {toasts.map((toast) => (
+            <ToastCard key={toast.id} {...toast} />
+          ))}
+        </BarFontScale>
       </View>
     </KeyboardAvoidingView>
   );

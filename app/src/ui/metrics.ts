@@ -1,9 +1,12 @@
 import { useWindowDimensions, type ViewStyle } from "react-native";
-import { MAXIMUM_FONT_SCALE, sizes, spacing } from "./theme";
+import { useFontScale } from "./font-scale";
+import { sizes, spacing } from "./theme";
 
 const MINIMUM_TILE_WIDTH = 176;
 /** Side-by-side layouts fit down to this window width, at the default font size. */
 const MINIMUM_ROW_LAYOUT_WIDTH = 280;
+/** Text fits between an icon and a control down to this window width, at the default font size. */
+const MINIMUM_DECORATED_ROW_WIDTH = 240;
 
 interface GridMetrics {
   columnCount: number;
@@ -11,10 +14,6 @@ interface GridMetrics {
   gap: number;
   /** For a FlatList, which throws on a `columnWrapperStyle` when it has one column. */
   listProps: { numColumns: number; columnWrapperStyle?: ViewStyle };
-}
-
-export function useFontScale(): number {
-  return Math.min(Math.max(useWindowDimensions().fontScale, 1), MAXIMUM_FONT_SCALE);
 }
 
 /** A fixed `height`, plus what its `textHeight` grows by at the phone's font size. */
@@ -32,9 +31,15 @@ export function useIsStacked(): boolean {
   return useRelativeWidth() < MINIMUM_ROW_LAYOUT_WIDTH;
 }
 
-/** `columnCount`, reduced where large text would no longer fit a column. */
+/** Whether text is so large for this window that decorative icons must give it their room. */
+export function useIsTextOversized(): boolean {
+  return useRelativeWidth() < MINIMUM_DECORATED_ROW_WIDTH;
+}
+
+/** `columnCount`, reduced by up to half where large text would no longer fit a column. */
 export function useFittedColumnCount(columnCount: number): number {
-  return Math.max(1, Math.floor(columnCount * Math.min(useRelativeWidth() / MINIMUM_ROW_LAYOUT_WIDTH, 1)));
+  const fittingCount = Math.floor(columnCount * Math.min(useRelativeWidth() / MINIMUM_ROW_LAYOUT_WIDTH, 1));
+  return Math.max(fittingCount, Math.ceil(columnCount / 2));
 }
 
 /** The columns of a tile grid in a `wide` Screen: two on a phone, one with large text, more on a tablet. */

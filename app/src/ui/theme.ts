@@ -75,8 +75,10 @@ export const sizes = {
 
 /** Text follows the phone's font size up to this factor. */
 export const MAXIMUM_FONT_SCALE = 2;
-/** The limit for the header, the banner and the tab bar, which do not scroll and must leave room for the content. */
+/** The limit for headers, footers, bars and toasts. */
 export const MAXIMUM_BAR_FONT_SCALE = 1.25;
+/** The largest size of a screen's title, which no text under it may outgrow. */
+export const MAXIMUM_FONT_SIZE = 30;
 
 export const fonts = { regular: "IBMPlexSansArabic_400Regular", bold: "IBMPlexSansArabic_600SemiBold" } as const;
 

@@ -7,10 +7,12 @@ import { useLocations } from "../../state/locations-store";
 import type { StripDetails } from "../../state/strips-store";
 import { getSearchTerms } from "../../text/search";
 import { EmptyState } from "../../ui/EmptyState";
+import { BarFontScale } from "../../ui/font-scale";
 import { columnStyles, listContentStyles } from "../../ui/metrics";
-import { Notice } from "../../ui/Notice";
 import { SearchField } from "../../ui/SearchField";
-import { spacing } from "../../ui/theme";
+import { Text } from "../../ui/Text";
+import { colors, spacing } from "../../ui/theme";
+import { useAlertAnnouncement } from "../../ui/use-alert-announcement";
 import { useFieldContext } from "../components/form-context";
 import { summarizeChoices } from "./choice-summary";
 import { applyChoice, getOutletChoice, indexEntries, type OutletChoice } from "./mode-entries";
@@ -69,6 +71,7 @@ export function OutletPicker({ strips, header, footer, listRef }: OutletPickerPr
   }
 
   const error: string | undefined = state.meta.errors[0];
+  useAlertAnnouncement(error);
   const skippedCount = strips
     .flatMap((strip) => strip.outlets)
     .filter((outlet) => outlet.protected && getOutletChoice(entryIndex, outlet) === "off").length;
@@ -98,10 +101,16 @@ export function OutletPicker({ strips, header, footer, listRef }: OutletPickerPr
       />
       {(error !== undefined || skippedCount > 0) && (
         <View style={[columnStyles.readable, styles.notice]}>
-          <Notice
-            kind={error ? "error" : "warning"}
-            message={error ?? t("modes.editor.protectedWarning", { count: skippedCount })}
-          />
+          <BarFontScale>
+            <Text
+              role={error ? "alert" : undefined}
+              variant="caption"
+              color={error ? colors.error : colors.accent}
+              isCentered
+            >
+              {error ?? t("modes.editor.protectedWarning", { count: skippedCount })}
+            </Text>
+          </BarFontScale>
         </View>
       )}
     </>

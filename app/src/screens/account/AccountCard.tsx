@@ -6,20 +6,22 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card } from "../../ui/Card";
 import { IconKey } from "../../ui/IconKey";
+import { useIsTextOversized } from "../../ui/metrics";
 import { Text } from "../../ui/Text";
 import { colors, radii, sizes, spacing } from "../../ui/theme";
 
 export function AccountCard({ user, onEdit }: { user: User; onEdit: () => void }): ReactElement {
   const { t } = useTranslation();
+  const isTextOversized = useIsTextOversized();
   return (
     <Card style={styles.card}>
-      <View style={styles.avatar}>
-        <UserRound color={colors.accent} size={sizes.icon} />
-      </View>
+      {!isTextOversized && (
+        <View style={styles.avatar}>
+          <UserRound color={colors.accent} size={sizes.icon} />
+        </View>
+      )}
       <View style={styles.texts}>
-        <Text variant="heading" numberOfLines={2}>
-          {isolateName(user.displayName)}
-        </Text>
+        <Text variant="heading">{isolateName(user.displayName)}</Text>
         <Text variant="caption" color={colors.textSecondary}>
           {isolateLeftToRight(user.email)}
         </Text>

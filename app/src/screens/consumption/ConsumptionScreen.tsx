@@ -8,6 +8,7 @@ import { useRouteParams } from "../../navigation/routes";
 import { useStripDetails, type StripDetails } from "../../state/strips-store";
 import { Chip } from "../../ui/Chip";
 import { EmptyState } from "../../ui/EmptyState";
+import { BarFontScale } from "../../ui/font-scale";
 import { Screen } from "../../ui/Screen";
 import { colors, sizes, spacing } from "../../ui/theme";
 import { MissingStripScreen } from "../strip/MissingStripScreen";
@@ -42,15 +43,17 @@ function MeteredConsumption({ strip }: { strip: StripDetails }): ReactElement {
       {strip.metersOutlets && (
         <View role="radiogroup" aria-label={t("energy.source")}>
           <ScrollView horizontal contentContainerStyle={styles.sources}>
-            {sources.map(({ value, label }) => (
-              <Chip
-                key={String(value)}
-                role="radio"
-                label={label}
-                isSelected={value === outletIndex}
-                onPress={() => setOutletIndex(value)}
-              />
-            ))}
+            <BarFontScale>
+              {sources.map(({ value, label }) => (
+                <Chip
+                  key={String(value)}
+                  role="radio"
+                  label={label}
+                  isSelected={value === outletIndex}
+                  onPress={() => setOutletIndex(value)}
+                />
+              ))}
+            </BarFontScale>
           </ScrollView>
         </View>
       )}

@@ -21,8 +21,6 @@ import { createChartModel, formatPeriodDate } from "./chart-model";
 import { EnergyChart } from "./EnergyChart";
 
 const REFRESH_INTERVAL_MS = 10_000;
-/** Keeps a four-digit total and its unit on one line. */
-const MAXIMUM_TOTAL_FONT_SCALE = 1.25;
 
 interface RangeReportProps {
   strip: StripDetails;
@@ -92,7 +90,7 @@ function Totals({ report }: { report: EnergyReport }): ReactElement {
         <Text
           variant="title"
           color={colors.accent}
-          maxFontSizeMultiplier={MAXIMUM_TOTAL_FONT_SCALE}
+
           style={styles.total}
         >
           {formatKilowattHours(report.energyWh)}

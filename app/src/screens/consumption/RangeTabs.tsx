@@ -7,7 +7,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { hasNativePager, pagerStyle } from "../../navigation/pager";
 import type { StripDetails } from "../../state/strips-store";
-import { colors, tones, typography } from "../../ui/theme";
+import { BarFontScale } from "../../ui/font-scale";
+import { Text } from "../../ui/Text";
+import { colors, tones } from "../../ui/theme";
 import { RangeReport } from "./RangeReport";
 
 const Tab = createMaterialTopTabNavigator<Record<EnergyRange, undefined>>();
@@ -18,7 +20,13 @@ const TAB_OPTIONS: MaterialTopTabNavigationOptions = {
   animationEnabled: hasNativePager,
   tabBarActiveTintColor: colors.bright,
   tabBarInactiveTintColor: colors.textSecondary,
-  tabBarLabelStyle: typography.label,
+  tabBarLabel: ({ color, children }) => (
+    <BarFontScale>
+      <Text variant="label" color={color}>
+        {children}
+      </Text>
+    </BarFontScale>
+  ),
   tabBarPressColor: colors.surfacePressed,
   tabBarPressOpacity: 0.6,
   tabBarIndicatorStyle: { height: 3, backgroundColor: tones.on.face },
@@ -31,7 +39,7 @@ export function RangeTabs({ strip, outletIndex }: { strip: StripDetails; outletI
   return (
     <Tab.Navigator backBehavior="none" style={pagerStyle} screenOptions={TAB_OPTIONS}>
       {ENERGY_RANGES.map((range) => (
-        <Tab.Screen key={range} name={range} options={{ tabBarLabel: t(`energy.ranges.${range}`) }}>
+        <Tab.Screen key={range} name={range} options={{ title: t(`energy.ranges.${range}`) }}>
           {() => <RangeReport strip={strip} query={{ range, outlet: outletIndex }} />}
         </Tab.Screen>
       ))}

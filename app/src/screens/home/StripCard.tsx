@@ -7,7 +7,9 @@ import { StyleSheet, View } from "react-native";
 import { useAppNavigation } from "../../navigation/routes";
 import { useStrip } from "../../state/strips-store";
 import { t } from "../../text/i18n";
-import { useFontScale, useScaledHeight } from "../../ui/metrics";
+import { useFontScale } from "../../ui/font-scale";
+import { LineIcon } from "../../ui/LineIcon";
+import { useScaledHeight } from "../../ui/metrics";
 import { RaisedKey } from "../../ui/RaisedKey";
 import { Spinner } from "../../ui/Spinner";
 import { Text } from "../../ui/Text";
@@ -47,7 +49,6 @@ function StripKey({ strip, width }: { strip: Strip; width: number }): ReactEleme
   const summary = summarizeOutlets(strip);
   const reading = formatReading(strip.watts);
   const color = tones[summary.tone].text;
-  const StatusIcon = STATUS_ICONS[status.kind];
   const hasShortStatus = status.kind === "online";
   const isNarrow = width / fontScale < NARROW_CARD_WIDTH;
   const baseHeight = isNarrow ? NARROW_CARD_HEIGHT : CARD_HEIGHT;
@@ -67,9 +68,7 @@ function StripKey({ strip, width }: { strip: Strip; width: number }): ReactEleme
         {isolateName(strip.name)}
       </Text>
       <View style={styles.status}>
-        <View style={styles.statusIcon}>
-          <StatusIcon color={color} size={14} />
-        </View>
+        <LineIcon icon={STATUS_ICONS[status.kind]} color={color} size={14} variant="caption" />
         <Text variant="caption" color={color} numberOfLines={hasShortStatus ? 1 : 2} style={styles.statusText}>
           {status.text}
         </Text>
@@ -103,7 +102,6 @@ function OutletMark({ state, color }: { state: OutletState; color: string }): Re
 const styles = StyleSheet.create({
   face: { alignItems: "stretch", justifyContent: "flex-start", paddingHorizontal: spacing.md, paddingVertical: 10 },
   status: { flex: 1, flexDirection: "row", alignItems: "flex-start", gap: spacing.xs, paddingTop: 2 },
-  statusIcon: { paddingTop: 3 },
   statusText: { flex: 1 },
   marks: { flexDirection: "row", alignItems: "center", gap: spacing.xs, height: 14, marginBottom: 6 },
   mark: { width: 14, height: 14, flexShrink: 1, borderWidth: 2, borderRadius: 4 },

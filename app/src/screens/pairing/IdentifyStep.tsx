@@ -5,7 +5,7 @@ import * as z from "zod";
 import { useEditorForm } from "../../editors/components/use-editor-form";
 import type { PairingTarget } from "../../services/pairing-service";
 import { ButtonRow } from "../../ui/ButtonRow";
-import { useFontScale } from "../../ui/metrics";
+import { useFontScale } from "../../ui/font-scale";
 import { RaisedKey } from "../../ui/RaisedKey";
 import { SectionHeading } from "../../ui/SectionHeading";
 import { Text } from "../../ui/Text";

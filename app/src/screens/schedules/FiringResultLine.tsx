@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { joinDetails } from "../../text/format";
+import { LineIcon } from "../../ui/LineIcon";
 import { Text } from "../../ui/Text";
 import { colors, spacing } from "../../ui/theme";
 
@@ -13,12 +14,10 @@ export function FiringResultLine({ result, time }: { result: FiringResult; time:
   const { t } = useTranslation();
   const hasFailed = isFailedFiring(result);
   const color = hasFailed ? colors.error : colors.textSecondary;
-  const Icon = hasFailed ? CircleAlert : result === "ok" ? Check : Shield;
+  const icon = hasFailed ? CircleAlert : result === "ok" ? Check : Shield;
   return (
     <View style={styles.line}>
-      <View style={styles.icon}>
-        <Icon color={result === "ok" ? colors.success : color} size={14} />
-      </View>
+      <LineIcon icon={icon} color={result === "ok" ? colors.success : color} size={14} variant="caption" />
       <Text variant="caption" color={color} style={styles.text}>
         {joinDetails(time, t(`schedules.results.${result}`))}
       </Text>
@@ -28,6 +27,5 @@ export function FiringResultLine({ result, time }: { result: FiringResult; time:
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", gap: spacing.xs },
-  icon: { paddingTop: 3 },
   text: { flex: 1 },
 });
