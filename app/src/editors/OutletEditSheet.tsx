@@ -1,4 +1,5 @@
 import { isolateName, OUTLET_ICONS, outletInputSchema, type OutletIcon } from "@qabas/contract";
+import { useStore } from "@tanstack/react-form";
 import Shield from "lucide-react-native/icons/shield";
 import Star from "lucide-react-native/icons/star";
 import { useEffect, useState, type ReactElement } from "react";
@@ -34,20 +35,10 @@ function OpenSheet({ stripId, outletIndex }: OutletAddress): ReactElement | null
     showToast({ message: t("strip.missing.toast") });
   }, [isDeleted, t]);
 
-  if (!strip || !outlet) return null;
-  return (
-    <Sheet
-      title={t("strip.outletEditor.title")}
-      subtitle={joinDetails(isolateName(strip.name), t("strip.outlet.position", { number: outletIndex + 1 }))}
-      onClose={closeOutletEditor}
-    >
-      <OutletForm key={outlet.id} outlet={outlet} />
-      <QuickTimer stripId={stripId} outletIndex={outletIndex} />
-    </Sheet>
-  );
+  return strip && outlet ? <OutletFormSheet key={outlet.id} outlet={outlet} stripName={strip.name} /> : null;
 }
 
-function OutletForm({ outlet }: { outlet: OutletDetails }): ReactElement {
+function OutletFormSheet({ outlet, stripName }: { outlet: OutletDetails; stripName: string }): ReactElement {
   const { t } = useTranslation();
   const [defaultValues] = useState({
     name: outlet.name,
@@ -62,6 +53,7 @@ function OutletForm({ outlet }: { outlet: OutletDetails }): ReactElement {
       saveChangedFields(values, defaultValues, (patch) => editOutlet(outlet.stripId, outlet.index, patch)),
     onSaved: closeOutletEditor,
   });
+  const hasChanges = useStore(form.store, (state) => !state.isDefaultValue);
 
   // Never overrides the owner's own choice, and never removes protection that was saved.
   function offerProtection({ value: icon }: { value: OutletIcon }): void {
@@ -77,7 +69,19 @@ function OutletForm({ outlet }: { outlet: OutletDetails }): ReactElement {
     icon: outletIcons[icon],
   }));
   return (
-    <>
+    <Sheet
+      title={t("strip.outletEditor.title")}
+      subtitle={joinDetails(isolateName(stripName), t("strip.outlet.position", { number: outlet.index + 1 }))}
+      onClose={closeOutletEditor}
+      // Shown from the start, it would be taken for the timer's button.
+      footer={
+        hasChanges && (
+          <form.AppForm>
+            <form.SaveFooter />
+          </form.AppForm>
+        )
+      }
+    >
       <form.AppField name="name">
         {(field) => <field.NameField label={t("strip.outletEditor.name")} selectTextOnFocus />}
       </form.AppField>
@@ -98,8 +102,8 @@ function OutletForm({ outlet }: { outlet: OutletDetails }): ReactElement {
       </form.AppField>
       <form.AppForm>
         <form.DiscardGuard />
-        <form.SaveButton />
       </form.AppForm>
-    </>
+      <QuickTimer stripId={outlet.stripId} outletIndex={outlet.index} />
+    </Sheet>
   );
 }

@@ -8,7 +8,7 @@ import { Portal } from "@gorhom/portal";
 import X from "lucide-react-native/icons/x";
 import { createContext, use, useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View, type FlatListProps } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View, type FlatListProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create, createStore, useStore } from "zustand";
 import { confirmDiscard } from "./confirm";
@@ -17,10 +17,9 @@ import { HeaderTitle } from "./HeaderTitle";
 import { IconButton } from "./IconButton";
 import { columnStyles } from "./metrics";
 import { SheetContext } from "./sheet-context";
-import { colors, radii, spacing } from "./theme";
+import { colors, radii, sizes, spacing } from "./theme";
 import { useBackAction } from "./use-back-action";
 
-const FULL_HEIGHT = ["100%"];
 const contentStyle = { ...columnStyles.readable, gap: spacing.md };
 const SLIDE_ANIMATION = { duration: 220 };
 
@@ -70,6 +69,7 @@ function SheetOverlay<Item>({
 }: SheetProps<Item>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
   // A store, so that a close request sees a keystroke that has not rendered yet.
   const [unsavedChanges] = useState(() => createStore<boolean>(() => false));
   const hasUnsavedChanges = useStore(unsavedChanges);
@@ -82,6 +82,9 @@ function SheetOverlay<Item>({
 
   useBackAction(requestClose);
 
+  // The gap above the sheet is not part of `topInset`: after a window resize, the library ignores a move to offset 0.
+  const maximumHeight = window.height - insets.top - spacing.xl;
+  const marginHorizontal = Math.max(0, (window.width - sizes.readableWidth) / 2);
   const paddingBottom = insets.bottom + spacing.lg;
   // A view, not padding: a browser does not report a change of padding, and the sheet would keep its height.
   const bottomSpacer = <View style={{ height: Math.max(footer ? footerHeight : 0, paddingBottom) - spacing.md }} />;
@@ -115,10 +118,11 @@ function SheetOverlay<Item>({
           handleComponent={SheetHandle}
           backgroundComponent={null}
           footerComponent={SheetFooter}
-          style={styles.sheet}
+          style={[styles.sheet, { marginHorizontal }]}
           enableDynamicSizing={!isFullHeight}
-          snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
-          topInset={insets.top + spacing.xl}
+          maxDynamicContentSize={maximumHeight}
+          snapPoints={isFullHeight ? [maximumHeight] : undefined}
+          topInset={insets.top}
           animationConfigs={SLIDE_ANIMATION}
           enablePanDownToClose={!hasUnsavedChanges}
           // The padding that over-drag needs lets a browser scroll the sheet's frame to reveal a focused control.
