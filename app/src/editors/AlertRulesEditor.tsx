@@ -5,10 +5,8 @@ import { useRouteParams } from "../navigation/routes";
 import { MissingStripScreen } from "../screens/strip/MissingStripScreen";
 import { useAlertRules } from "../state/alert-rules-store";
 import { useStripList } from "../state/strips-store";
-import { describeError } from "../text/error-text";
-import { ErrorState } from "../ui/ErrorState";
 import { Screen } from "../ui/Screen";
-import { Shimmer } from "../ui/Shimmer";
+import { SyncPlaceholder } from "../ui/SyncPlaceholder";
 import { RulesForm } from "./alert-rules/RulesForm";
 
 /** Edits one strip's own rules, or the account's without `stripId`. */
@@ -24,7 +22,5 @@ export function AlertRulesEditor(): ReactElement {
   const header = { title: t("alerts.rules.title"), subtitle };
   if (rules && strips)
     return <RulesForm rules={rules} stripId={stripId} strips={strip ? [strip] : strips} header={header} />;
-  return (
-    <Screen {...header}>{error ? <ErrorState message={describeError(error)} onRetry={reload} /> : <Shimmer />}</Screen>
-  );
+  return <Screen {...header}>{<SyncPlaceholder error={error} onRetry={reload} />}</Screen>;
 }

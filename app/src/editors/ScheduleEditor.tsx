@@ -6,7 +6,9 @@ import { TimeZoneNotice } from "../screens/schedules/TimeZoneNotice";
 import { MissingStripScreen } from "../screens/strip/MissingStripScreen";
 import { createSchedule, deleteSchedule, editSchedule, useSchedules } from "../state/schedules-store";
 import { useStripDetails, type StripDetails } from "../state/strips-store";
+import { describeError } from "../text/error-text";
 import { describeSchedule } from "../text/schedule-text";
+import { ErrorState } from "../ui/ErrorState";
 import { Screen } from "../ui/Screen";
 import { Shimmer } from "../ui/Shimmer";
 import { saveChangedFields } from "./components/changed-fields";
@@ -29,7 +31,8 @@ export function ScheduleEditor(): ReactElement {
   const { t } = useTranslation();
   const { stripId, scheduleId } = useRouteParams<"ScheduleEditor">();
   const strip = useStripDetails(stripId);
-  const storedSchedule = useSchedules(stripId).data?.find(({ id }) => id === scheduleId);
+  const { data: schedules, error, reload } = useSchedules(stripId);
+  const storedSchedule = schedules?.find(({ id }) => id === scheduleId);
   // Kept as first read, so that neither a deletion nor a change on another phone replaces what is being edited.
   const [schedule, setSchedule] = useState(storedSchedule);
   if (storedSchedule && !schedule) setSchedule(storedSchedule);
@@ -38,7 +41,7 @@ export function ScheduleEditor(): ReactElement {
   if (schedule || scheduleId === undefined) return <ScheduleForm strip={strip} schedule={schedule} />;
   return (
     <Screen title={t("schedules.editor.editTitle")}>
-      <Shimmer />
+      {error ? <ErrorState message={describeError(error)} onRetry={reload} /> : <Shimmer />}
     </Screen>
   );
 }

@@ -12,13 +12,11 @@ import { useAppNavigation } from "../navigation/routes";
 import { useIsLive } from "../state/connection-store";
 import { useModes } from "../state/modes-store";
 import { runMode } from "../state/run-actions";
-import { describeError } from "../text/error-text";
 import { EmptyState } from "../ui/EmptyState";
-import { ErrorState } from "../ui/ErrorState";
 import { IconKey } from "../ui/IconKey";
 import { listContentStyles, useGridMetrics } from "../ui/metrics";
 import { Screen } from "../ui/Screen";
-import { Shimmer } from "../ui/Shimmer";
+import { SyncPlaceholder } from "../ui/SyncPlaceholder";
 import { NewTile, Tile } from "../ui/Tile";
 
 export function ModesTab(): ReactElement {
@@ -29,8 +27,7 @@ export function ModesTab(): ReactElement {
   const openNewMode = (): void => navigation.navigate("ModeEditor");
 
   function renderPlaceholder(): ReactElement {
-    if (!modes)
-      return error ? <ErrorState message={describeError(error)} onRetry={reload} /> : <Shimmer shape="tiles" />;
+    if (!modes) return <SyncPlaceholder error={error} onRetry={reload} shape="tiles" />;
     return (
       <EmptyState
         icon={Layers}

@@ -9,10 +9,9 @@ import { useStripList } from "../../state/strips-store";
 import { describeError } from "../../text/error-text";
 import { announceMessage } from "../../ui/announce";
 import { EmptyState } from "../../ui/EmptyState";
-import { ErrorState } from "../../ui/ErrorState";
 import { IconKey } from "../../ui/IconKey";
 import { Screen } from "../../ui/Screen";
-import { Shimmer } from "../../ui/Shimmer";
+import { SyncPlaceholder } from "../../ui/SyncPlaceholder";
 import { showToast } from "../../ui/toast";
 import { LocationRow } from "./LocationRow";
 import { moveItem } from "./move-item";
@@ -44,7 +43,7 @@ export function LocationsScreen(): ReactElement {
   }
 
   function renderContent(): ReactElement {
-    if (!data) return error ? <ErrorState message={describeError(error)} onRetry={reload} /> : <Shimmer />;
+    if (!data) return <SyncPlaceholder error={error} onRetry={reload} />;
     if (data.length === 0) {
       return (
         <EmptyState

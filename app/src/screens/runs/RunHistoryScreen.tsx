@@ -4,10 +4,9 @@ import { useTranslation } from "react-i18next";
 import { useRunHistory } from "../../state/run-sync";
 import { describeError } from "../../text/error-text";
 import { EmptyState } from "../../ui/EmptyState";
-import { ErrorState } from "../../ui/ErrorState";
 import { Notice } from "../../ui/Notice";
 import { Screen } from "../../ui/Screen";
-import { Shimmer } from "../../ui/Shimmer";
+import { SyncPlaceholder } from "../../ui/SyncPlaceholder";
 import { RunSummaryRow } from "./RunSummaryRow";
 
 export function RunHistoryScreen(): ReactElement {
@@ -22,7 +21,7 @@ export function RunHistoryScreen(): ReactElement {
 function RunHistory(): ReactElement {
   const { t } = useTranslation();
   const { data: runs, error, reload } = useRunHistory();
-  if (!runs) return error ? <ErrorState message={describeError(error)} onRetry={reload} /> : <Shimmer />;
+  if (!runs) return <SyncPlaceholder error={error} onRetry={reload} />;
   if (runs.length === 0) {
     return (
       <EmptyState icon={RotateCcwClock} title={t("runs.history.emptyTitle")} message={t("runs.history.emptyMessage")} />

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from "react-native";
 import { useRouteParams } from "../../navigation/routes";
 import { useActivity } from "../../state/activity-store";
+import { useIsLive } from "../../state/connection-store";
 import { differsFromPhoneZone, useServerTimeMs } from "../../state/server-time";
 import { useStripDetails, type StripDetails } from "../../state/strips-store";
 import { describeError } from "../../text/error-text";
@@ -29,6 +30,7 @@ export function ActivityScreen(): ReactElement {
 function ActivityList({ strip }: { strip: StripDetails }): ReactElement {
   const { t } = useTranslation();
   const { items, error, isLoading, hasMore, reload, loadMore } = useActivity(strip.id);
+  const isLive = useIsLive();
   const nowMs = useServerTimeMs();
   // Schedules are set in the strip's zone, so a schedule for 07:00 is listed at 07:00.
   const { utcOffsetMinutes } = strip;
@@ -61,7 +63,8 @@ function ActivityList({ strip }: { strip: StripDetails }): ReactElement {
     <Screen
       title={t("activity.title")}
       subtitle={joinDetails(isolateName(strip.name), isInOtherZone && t("activity.stripTime"))}
-      footer={hasItems && error !== null && <Notice kind="error" message={describeError(error)} />}
+      // Without a connection, the banner gives the reason.
+      footer={isLive && hasItems && error !== null && <Notice kind="error" message={describeError(error)} />}
       isScrollable={false}
     >
       <FlatList
