@@ -28,7 +28,7 @@ test("acceptance check 11: a start in airplane mode shows the banner, ages and d
 
   await expect(page.getByTestId("connection-banner")).toContainText("لا يوجد اتصال بالإنترنت");
   await expect(getStripCards(page)).toContainText("يعمل 1 من 4");
-  await expect(getStripCards(page)).toContainText("منذ 5 دقائق");
+  await expect(getStripCards(page)).toContainText("قبل 5 دقائق");
   await openStrip(page);
   await expect(getActiveScreen(page).getByRole("switch", { disabled: true })).toHaveCount(4);
 
@@ -69,7 +69,7 @@ test("after 10 minutes in the background, ages show and toggles wait for the sna
   socket.holdPackets(SNAPSHOT_PACKET);
   await page.clock.setSystemTime(Date.now() + 10 * MINUTE_MS + 10_000);
   await setVisibility(page, "visible");
-  await expect(getActiveScreen(page)).toContainText("آخر تحديث منذ 10 دقائق");
+  await expect(getActiveScreen(page)).toContainText("آخر تحديث قبل 10 دقائق");
   await expect.poll(socket.getHeldCount).toBe(1);
   await expect(getToggle(page, "منفذ 1")).toBeDisabled();
 
@@ -143,7 +143,7 @@ for (const skewMinutes of [5, -5]) {
     await getToggle(page, "منفذ 1").click();
     await expect(getToggle(page, "منفذ 1")).toBeChecked();
     await context.setOffline(true);
-    await expect(getActiveScreen(page)).toContainText("آخر تحديث منذ لحظات");
+    await expect(getActiveScreen(page)).toContainText("آخر تحديث قبل لحظات");
   });
 }
 

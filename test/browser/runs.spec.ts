@@ -110,7 +110,7 @@ test("shops: close up, lose signal, and still learn which outlet stayed on", asy
   await context.setOffline(false);
   await page.goto("/");
 
-  await expect(page.getByTestId("run-summary")).toContainText(/تم تطبيق 3 من 4.*لم يتأكد.*السخان/);
+  await expect(page.getByTestId("run-summary")).toContainText(/تم تطبيق 3 من 4.*لم يتأكد.*السخان.*المطبخ/);
   await page.getByTestId("run-summary").click();
   await expect(sheet.getByTestId("run-entry").first()).toContainText(/السخان.*انتهت المهلة.*المطبخ.*آخر حالة: يعمل/);
 

@@ -19,10 +19,10 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
   return parts.filter(Boolean).join("\u00a0· ");
 }
 
-/** How long ago, in its largest whole unit: «منذ 5 دقائق». */
+/** How long ago, in its largest whole unit: «قبل 5 دقائق». */
 export function formatAge(ageMs: number): string {
   if (ageMs < MINUTE_MS) return t("common.age.moments");
-  return t("common.age.since", { duration: formatLargestUnit(ageMs) });
+  return t("common.age.ago", { duration: formatLargestUnit(ageMs) });
 }
 
 function formatLargestUnit(durationMs: number): string {

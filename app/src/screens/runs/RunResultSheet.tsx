@@ -49,6 +49,7 @@ function OpenSheet({ run }: { run: Run | RunRequest }): ReactElement {
   const nowMs = useServerTimeMs();
   const isFinal = !isUndecided(run);
   const hasProblem = needsAttention(run);
+  const isApplied = isFinal && !hasProblem;
   const progress = describeRunProgress(run);
   const requestFailure = isStoredRun(run) ? undefined : describeRequestFailure(run);
 
@@ -78,16 +79,17 @@ function OpenSheet({ run }: { run: Run | RunRequest }): ReactElement {
       footer={
         <ButtonRow>
           {isFinal && hasProblem && <RetryButton run={run} />}
-          <Button label={t("common.done")} tone={isFinal ? "success" : "off"} onPress={closeRunResult} />
+          {/* «تم» also means "it was done". */}
+          <Button
+            label={t(isApplied ? "common.done" : "common.ok")}
+            tone={isApplied ? "success" : "off"}
+            onPress={closeRunResult}
+          />
         </ButtonRow>
       }
     >
       <View style={styles.progress}>
-        <Text
-          variant="heading"
-          color={isFinal && !hasProblem ? colors.success : colors.accent}
-          style={styles.progressText}
-        >
+        <Text variant="heading" color={isApplied ? colors.success : colors.accent} style={styles.progressText}>
           {progress}
         </Text>
         {!isFinal && isLive && <Spinner />}

@@ -4,36 +4,22 @@ import Hourglass from "lucide-react-native/icons/hourglass";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement, ReactNode } from "react";
 import { needsAttention } from "../../state/live/run-notices";
-import { isFailedEntry } from "../../state/live/run-results";
 import { isStoredRun, isUndecided, openRunResult, type RunRequest } from "../../state/runs-store";
 import { useServerTimeMs } from "../../state/server-time";
-import { useStripList, type StripDetails } from "../../state/strips-store";
+import { useStripList } from "../../state/strips-store";
 import { formatTime, joinDetails } from "../../text/format";
 import { t } from "../../text/i18n";
-import { listOutletNames } from "../../text/schedule-text";
 import type { IconComponent } from "../../ui/icons";
 import { ListRow } from "../../ui/ListRow";
 import { Text } from "../../ui/Text";
 import { colors } from "../../ui/theme";
-import { describeRunProgress, describeRunTitle } from "./run-text";
-
-const NAMED_OUTLET_COUNT = 3;
+import { describeFailedOutlets, describeRunProgress, describeRunTitle } from "./run-text";
 
 function getRunIcon(run: Run | RunRequest): { icon: IconComponent; iconColor: string } {
   if (needsAttention(run)) return { icon: TriangleAlert, iconColor: colors.error };
   return isUndecided(run)
     ? { icon: Hourglass, iconColor: colors.accent }
     : { icon: CircleCheck, iconColor: colors.success };
-}
-
-function describeFailedOutlets(run: Run, strips: StripDetails[]): string | undefined {
-  const failures = run.entries.filter(isFailedEntry);
-  const outlets = failures
-    .slice(0, NAMED_OUTLET_COUNT)
-    .flatMap(({ stripId, outletIndex }) => strips.find(({ id }) => id === stripId)?.outlets[outletIndex] ?? []);
-  if (outlets.length === 0) return undefined;
-  const key = failures.length > outlets.length ? "unappliedAndMore" : "unapplied";
-  return t(`runs.notice.${key}`, { names: listOutletNames(outlets) });
 }
 
 /** One run in a line or two, naming the outlets that failed. A press opens its whole result. */

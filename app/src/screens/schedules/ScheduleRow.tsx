@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Switch } from "../../editors/components/SwitchRow";
 import { ACTION_ICONS } from "../../editors/schedule/choices";
+import { ProtectedOutletsNotice } from "../../editors/schedule/ProtectedOutletsNotice";
 import { describeSaveFailure } from "../../editors/schedule/save-failure";
 import { useIsLive } from "../../state/connection-store";
 import { editSchedule } from "../../state/schedules-store";
@@ -64,6 +65,7 @@ export function ScheduleRow({ schedule, strip, onPress }: ScheduleRowProps): Rea
           ? t("schedules.nextRun", { time: formatRun(nextRunAt, schedule.nextRunUtcOffsetMinutes) })
           : t("schedules.disabled")}
       </Text>
+      <ProtectedOutletsNotice isCompact strip={strip} action={action} outletIndexes={schedule.outletIndexes} />
       {lastRunAt && lastFiringResult && (
         <FiringResultLine result={lastFiringResult} time={formatRun(lastRunAt, schedule.lastRunUtcOffsetMinutes)} />
       )}

@@ -3,6 +3,7 @@ import TimerIcon from "lucide-react-native/icons/timer";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { hasErrorCode } from "../../api/api-error";
+import { ProtectedOutletsNotice } from "../../editors/schedule/ProtectedOutletsNotice";
 import { useIsLive } from "../../state/connection-store";
 import { getServerTimeMs, useServerTimeMs } from "../../state/server-time";
 import type { StripDetails } from "../../state/strips-store";
@@ -22,7 +23,8 @@ export function TimerRow({ timer, strip }: { timer: Timer; strip: StripDetails }
   const isLive = useIsLive();
   const [isCancelling, setIsCancelling] = useState(false);
   const isActive = timer.status === "active";
-  const switching = describeSwitching({ action: timer.action, outletIndexes: [timer.outletIndex] }, strip.outlets);
+  const target = { action: timer.action, outletIndexes: [timer.outletIndex] };
+  const switching = describeSwitching(target, strip.outlets);
   const runTime = formatRunTime(timer.runAt, getServerTimeMs(), strip.utcOffsetMinutes);
 
   async function requestCancellation(): Promise<void> {
@@ -62,6 +64,7 @@ export function TimerRow({ timer, strip }: { timer: Timer; strip: StripDetails }
       ) : (
         <Countdown key={timer.id} runAt={timer.runAt} />
       )}
+      {isActive && <ProtectedOutletsNotice isCompact strip={strip} {...target} />}
     </ListRow>
   );
 }

@@ -21,6 +21,7 @@ export const common = {
   loading: "جارٍ التحميل…",
   next: "التالي",
   noLocation: "بدون موقع",
+  ok: "حسنًا",
   remaining: "يتبقى {{countdown}}",
   retry: "أعد المحاولة",
   save: "حفظ",
@@ -40,8 +41,9 @@ export const common = {
     confirm: "تجاهل",
     cancel: "متابعة التعديل",
   },
-  age: { moments: "منذ لحظات", since: "منذ {{duration}}" },
-  // The dual is genitive: these follow a preposition such as منذ or بعد.
+  // After a state, منذ would say how long the state lasted.
+  age: { moments: "قبل لحظات", ago: "قبل {{duration}}" },
+  // The dual is genitive: these follow a preposition such as قبل or بعد.
   duration: {
     pair: "{{first}} و{{second}}",
     minutes_zero: "أقل من دقيقة",

@@ -26,8 +26,8 @@ export const runs = {
     undeliveredDetail: "لم يصل الطلب إلى الخادم في وقته، فلم يتغير أي منفذ.",
   },
   notice: {
-    unapplied: "لم يتأكد: {{names}}",
-    unappliedAndMore: "لم يتأكد: {{names}} وغيرها",
+    unapplied: "لم يتأكد التنفيذ: {{names}}",
+    unappliedAndMore: "لم يتأكد التنفيذ: {{names}} وغيرها",
     dismiss: "إخفاء نتيجة {{name}}",
   },
   history: {
