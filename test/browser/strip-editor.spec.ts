@@ -51,8 +51,8 @@ test("the name, the location and a searched time zone are saved", async ({ page,
   await getActiveScreen(page).getByRole("button", { name: "المنطقة الزمنية" }).click();
   const sheet = page.getByRole("dialog");
   await sheet.getByRole("searchbox").fill("اسكندريه");
-  await expect(sheet.getByRole("button", { name: "توقيت" })).toHaveText([/توقيت مصر/]);
-  await sheet.getByRole("button", { name: "توقيت" }).click();
+  await expect(sheet.getByRole("radio")).toHaveText([/توقيت مصر/]);
+  await sheet.getByRole("radio").click();
   await submitStripName(page, "الثلاجات");
 
   await expect(getActiveScreen(page).getByRole("heading", { name: "الثلاجات" })).toBeVisible();

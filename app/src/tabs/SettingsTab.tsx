@@ -1,3 +1,4 @@
+import type { LucideProps } from "lucide-react-native";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import KeyRound from "lucide-react-native/icons/key-round";
 import LogOut from "lucide-react-native/icons/log-out";
@@ -5,6 +6,7 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useAppNavigation } from "../navigation/routes";
 import { AccountCard } from "../screens/account/AccountCard";
 import { NotificationStatus } from "../screens/alerts/NotificationStatus";
@@ -16,6 +18,15 @@ import { ListRow } from "../ui/ListRow";
 import { Screen } from "../ui/Screen";
 import { SectionHeading } from "../ui/SectionHeading";
 import { colors } from "../ui/theme";
+
+/** Its arrow points in the reading direction. */
+function MirroredLogOut(props: LucideProps): ReactElement {
+  return (
+    <View style={{ transform: [{ scaleX: -1 }] }}>
+      <LogOut {...props} />
+    </View>
+  );
+}
 
 export function SettingsTab(): ReactElement | null {
   const { t } = useTranslation();
@@ -57,7 +68,7 @@ export function SettingsTab(): ReactElement | null {
         icon={KeyRound}
         onPress={() => navigation.navigate("ChangePassword")}
       />
-      <ListRow title={t("account.signOut.label")} icon={LogOut} onPress={() => void confirmSignOut()} />
+      <ListRow title={t("account.signOut.label")} icon={MirroredLogOut} onPress={() => void confirmSignOut()} />
       <ListRow
         title={t("account.deletion.title")}
         titleColor={colors.error}

@@ -16,6 +16,8 @@ interface ListRowProps {
   titleColor?: string;
   /** A control or value at the row's end, outside the pressable area. Without it, a pressable row ends in a chevron. */
   trailing?: ReactNode;
+  /** Makes a pressable row a radio button, which has no chevron. */
+  isSelected?: boolean;
   onPress?: () => void;
   accessibilityLabel?: string;
   testID?: string;
@@ -29,9 +31,11 @@ export function ListRow({
   icon: Icon,
   iconColor = colors.textSecondary,
   trailing,
+  isSelected,
   onPress,
   ...props
 }: ListRowProps): ReactElement {
+  const isRadio = isSelected !== undefined;
   // Very large text leaves room for one thing beside it: the control, or else the icon.
   const isTextOversized = useIsTextOversized();
   const content = (
@@ -53,13 +57,14 @@ export function ListRow({
     <View style={styles.row} testID={props.testID}>
       {onPress ? (
         <Pressable
-          role="button"
+          role={isRadio ? "radio" : "button"}
+          aria-checked={isSelected}
           aria-label={props.accessibilityLabel}
           onPress={() => onPress()}
           style={({ pressed }) => [styles.main, pressed && styles.pressed]}
         >
           {content}
-          {!trailing && !isTextOversized && <ChevronLeft color={colors.textSecondary} size={18} />}
+          {!trailing && !isRadio && !isTextOversized && <ChevronLeft color={colors.textSecondary} size={18} />}
         </Pressable>
       ) : (
         <View style={styles.main}>{content}</View>

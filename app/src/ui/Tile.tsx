@@ -51,7 +51,7 @@ export function Tile({
   return (
     <View style={{ width: key.width }}>
       <RaisedKey label={label ?? [title, ...details].join("، ")} height={height} contentStyle={styles.face} {...key}>
-        {isUnreachable && <UnreachableMark />}
+        {isUnreachable && <UnreachableMark edge="top" />}
         <View style={styles.icon}>
           {key.isBusy ? <Spinner color={color} /> : <Icon color={color} size={ICON_SIZE} />}
         </View>
@@ -99,9 +99,9 @@ export function NewTile({ label, width, onPress }: CornerAction & { width: numbe
 }
 
 /** A faded Arabic question mark, behind the content of a key's face. */
-export function UnreachableMark(): ReactElement {
+export function UnreachableMark({ edge }: { edge: "top" | "bottom" }): ReactElement {
   return (
-    <View aria-hidden style={styles.mark}>
+    <View aria-hidden style={[styles.mark, { [edge]: spacing.md }]}>
       <Svg width={32} height={52} viewBox="0 0 32 52">
         <Path
           d="M27 14a11 11 0 1 0-16 10c4 2 5 5 5 10"
@@ -120,7 +120,7 @@ const styles = StyleSheet.create({
   face: { paddingHorizontal: spacing.sm, paddingBottom: sizes.touchTarget - spacing.sm },
   newFace: { gap: spacing.sm, padding: spacing.md },
   icon: { height: ICON_SIZE, justifyContent: "center", marginBottom: spacing.xs },
-  mark: { position: "absolute", top: spacing.md, end: spacing.md, opacity: 0.16 },
+  mark: { position: "absolute", end: spacing.md, opacity: 0.16 },
   notch: { position: "absolute", bottom: 0, paddingTop: NOTCH_WIDTH, backgroundColor: colors.page },
   startNotch: { start: 0, paddingEnd: NOTCH_WIDTH, borderTopEndRadius: radii.md + NOTCH_WIDTH },
   endNotch: { end: 0, paddingStart: NOTCH_WIDTH, borderTopStartRadius: radii.md + NOTCH_WIDTH },

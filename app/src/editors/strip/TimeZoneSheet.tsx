@@ -1,4 +1,5 @@
 import type { TimeZoneOption } from "@qabas/contract";
+import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -37,8 +38,9 @@ export function TimeZoneSheet({ timeZones, selectedName, onSelect, onClose }: Ti
           <ListRow
             title={item.title}
             subtitle={item.subtitle}
-            icon={item.name === selectedName ? CircleCheck : undefined}
-            iconColor={colors.link}
+            icon={item.name === selectedName ? CircleCheck : Circle}
+            iconColor={item.name === selectedName ? colors.link : colors.textSecondary}
+            isSelected={item.name === selectedName}
             onPress={() => onSelect(item.name)}
           />
         ),

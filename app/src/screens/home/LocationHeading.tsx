@@ -32,7 +32,7 @@ export const LocationHeading = memo(function LocationHeading(props: LocationHead
   const Chevron = props.isCollapsed ? ChevronLeft : ChevronDown;
   const texts = (
     <View style={styles.texts}>
-      <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
+      <Text variant="heading" role="heading" aria-level={2}>
         {location ? isolateName(location.name) : t("common.noLocation")}
       </Text>
       {props.isComplete && !props.isOnlySection && (

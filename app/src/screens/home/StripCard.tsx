@@ -63,7 +63,7 @@ function StripKey({ strip, width }: { strip: Strip; width: number }): ReactEleme
       contentStyle={styles.face}
       onPress={() => navigation.navigate("StripDetail", { stripId: strip.id })}
     >
-      {!strip.online && <UnreachableMark />}
+      {!strip.online && <UnreachableMark edge="bottom" />}
       <Text variant="label" color={color} numberOfLines={hasShortStatus ? 2 : 1}>
         {isolateName(strip.name)}
       </Text>
