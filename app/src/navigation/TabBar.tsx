@@ -10,6 +10,7 @@ import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useUnreadCount } from "../state/notifications-store";
 import { Badge } from "../ui/Badge";
+import { FontScaleLimit } from "../ui/font-scale";
 import type { IconComponent } from "../ui/icons";
 import { Text } from "../ui/Text";
 import { colors, fonts, radii, sizes, spacing, tones } from "../ui/theme";
@@ -92,11 +93,13 @@ function TabButton({ name, isSelected, unreadCount, onPress }: TabButtonProps): 
       </Text>
       {unreadCount > 0 && (
         <View style={styles.badge} testID="unread-badge">
-          <Badge
-            tone="danger"
+          <FontScaleLimit maximum={1}>
+            <Badge
+              tone="danger"
 
-            label={unreadCount > MAXIMUM_BADGE_COUNT ? `+${MAXIMUM_BADGE_COUNT}` : `${unreadCount}`}
-          />
+              label={unreadCount > MAXIMUM_BADGE_COUNT ? `+${MAXIMUM_BADGE_COUNT}` : `${unreadCount}`}
+            />
+          </FontScaleLimit>
         </View>
       )}
     </Pressable>
@@ -127,5 +130,5 @@ const styles = StyleSheet.create({
   },
   title: { fontSize: 12 },
   selectedTitle: { fontFamily: fonts.bold },
-  badge: { position: "absolute", top: 4, start: "50%", marginStart: 3 },
+  badge: { position: "absolute", top: 4, start: "50%", marginStart: 7 },
 });

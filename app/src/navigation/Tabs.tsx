@@ -7,7 +7,7 @@ import { HomeTab } from "../tabs/HomeTab";
 import { ModesTab } from "../tabs/ModesTab";
 import { SettingsTab } from "../tabs/SettingsTab";
 import { ConnectionBanner } from "../ui/ConnectionBanner";
-import { BarFontScale } from "../ui/font-scale";
+import { FontScaleLimit } from "../ui/font-scale";
 import { Layer } from "../ui/Layer";
 import { hasNativePager, pagerStyle } from "./pager";
 import { TAB_NAMES, type TabName, type TabParamList } from "./routes";
@@ -30,10 +30,10 @@ export function Tabs(): ReactElement {
       tabBarPosition="bottom"
       style={pagerStyle}
       tabBar={(props) => (
-        <BarFontScale>
+        <FontScaleLimit>
           <ConnectionBanner />
           <TabBar {...props} />
-        </BarFontScale>
+        </FontScaleLimit>
       )}
       screenLayout={({ children }) => <TabLayer>{children}</TabLayer>}
       screenOptions={{ lazy: true, animationEnabled: false }}

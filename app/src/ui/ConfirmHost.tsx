@@ -4,10 +4,13 @@ import { ScrollView, StyleSheet } from "react-native";
 import { Button } from "./Button";
 import { ButtonRow } from "./ButtonRow";
 import { answerConfirmation, useConfirmStore } from "./confirm";
-import { BarFontScale } from "./font-scale";
+import { FontScaleLimit } from "./font-scale";
 import { AlertDialog, AlertDialogContent } from "./gluestack";
 import { Text } from "./Text";
 import { colors, radii, spacing } from "./theme";
+
+/** Keeps the consequence in view above the buttons on a small phone. */
+const MAXIMUM_DIALOG_FONT_SCALE = 1.5;
 
 function cancelConfirmation(): void {
   answerConfirmation(false);
@@ -22,17 +25,19 @@ export function ConfirmHost(): ReactElement | null {
     <AlertDialog isOpen onClose={cancelConfirmation} style={styles.backdrop}>
       <AlertDialogContent role="alertdialog" aria-label={title} style={styles.dialog}>
         <ScrollView persistentScrollbar contentContainerStyle={styles.texts}>
-          <Text variant="heading" role="heading">
-            {title}
-          </Text>
-          {message ? <Text>{message}</Text> : null}
+          <FontScaleLimit maximum={MAXIMUM_DIALOG_FONT_SCALE}>
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            {message ? <Text>{message}</Text> : null}
+          </FontScaleLimit>
         </ScrollView>
-        <BarFontScale>
+        <FontScaleLimit>
           <ButtonRow>
             <Button label={cancelLabel} tone="off" onPress={cancelConfirmation} />
             <Button label={confirmLabel} tone={tone} onPress={() => answerConfirmation(true)} />
           </ButtonRow>
-        </BarFontScale>
+        </FontScaleLimit>
       </AlertDialogContent>
     </AlertDialog>
   );

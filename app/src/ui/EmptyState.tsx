@@ -40,7 +40,7 @@ export function EmptyState({
       ) : null}
       {action && (
         <View style={styles.action}>
-          <Button tone="success" {...action} />
+          <Button tone="success" {...action} icon={isTextOversized ? undefined : action.icon} />
         </View>
       )}
     </View>

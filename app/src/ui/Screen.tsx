@@ -3,7 +3,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { BarFontScale } from "./font-scale";
+import { FontScaleLimit } from "./font-scale";
 import { HeaderTitle } from "./HeaderTitle";
 import { IconButton } from "./IconButton";
 import { columnStyles, listContentStyles, type ContentWidth } from "./metrics";
@@ -49,9 +49,14 @@ export function Screen({
         <View style={styles.screen}>{children}</View>
       )}
       {footer ? (
-        <View style={[columnStyles[width], styles.footer]}>
-          <BarFontScale>{footer}</BarFontScale>
-        </View>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.footer}
+          contentContainerStyle={[columnStyles[width], styles.footerContent]}
+        >
+          <FontScaleLimit>{footer}</FontScaleLimit>
+        </ScrollView>
       ) : null}
     </View>
   );
@@ -80,5 +85,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   back: { marginStart: -spacing.lg, marginEnd: -spacing.sm },
-  footer: { gap: spacing.md, paddingVertical: spacing.md },
+  // A long failure message scrolls, so that the form stays in reach.
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: "50%" },
+  footerContent: { gap: spacing.md, paddingVertical: spacing.md },
 });

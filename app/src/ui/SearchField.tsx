@@ -2,7 +2,7 @@ import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { BarFontScale } from "./font-scale";
+import { FontScaleLimit } from "./font-scale";
 import { IconButton } from "./IconButton";
 import { Input } from "./Input";
 
@@ -16,7 +16,7 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <BarFontScale>
+    <FontScaleLimit>
       <Input
         label={label}
         placeholder={label}
@@ -29,6 +29,6 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         onChangeText={onChange}
         trailing={value !== "" && <IconButton label={t("common.clearSearch")} icon={X} onPress={() => onChange("")} />}
       />
-    </BarFontScale>
+    </FontScaleLimit>
   );
 }

@@ -12,7 +12,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View, type FlatListProps } 
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create, createStore, useStore } from "zustand";
 import { confirmDiscard } from "./confirm";
-import { BarFontScale } from "./font-scale";
+import { FontScaleLimit } from "./font-scale";
 import { HeaderTitle } from "./HeaderTitle";
 import { IconButton } from "./IconButton";
 import { columnStyles } from "./metrics";
@@ -102,7 +102,7 @@ function SheetOverlay<Item>({
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       style={[columnStyles.readable, styles.footer, { paddingBottom }]}
     >
-      <BarFontScale>{footer}</BarFontScale>
+      <FontScaleLimit>{footer}</FontScaleLimit>
     </View>
   );
 

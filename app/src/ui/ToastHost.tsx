@@ -6,7 +6,7 @@ import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { BarFontScale } from "./font-scale";
+import { FontScaleLimit } from "./font-scale";
 import { Toast } from "./gluestack";
 import { IconButton } from "./IconButton";
 import { columnStyles } from "./metrics";
@@ -28,11 +28,11 @@ export function ToastHost(): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={spacing.md - marginBottom} style={styles.host}>
       <View style={[columnStyles.readable, styles.stack, { marginBottom }]}>
-        <BarFontScale>
+        <FontScaleLimit>
           {toasts.map((toast) => (
             <ToastCard key={toast.id} {...toast} />
           ))}
-        </BarFontScale>
+        </FontScaleLimit>
       </View>
     </KeyboardAvoidingView>
   );

@@ -10,9 +10,14 @@ export function FontScaleProvider({ children }: { children: ReactNode }): ReactE
   return <FontScaleContext value={fontScale}>{children}</FontScaleContext>;
 }
 
-/** Limits the font scale of a part that does not scroll, so that it leaves room for the content. */
-export function BarFontScale({ children }: { children: ReactNode }): ReactElement {
-  const fontScale = Math.min(useFontScale(), MAXIMUM_BAR_FONT_SCALE);
+interface FontScaleLimitProps {
+  /** By default, the limit for a part that does not scroll and must leave room for the content. */
+  maximum?: number;
+  children: ReactNode;
+}
+
+export function FontScaleLimit({ maximum = MAXIMUM_BAR_FONT_SCALE, children }: FontScaleLimitProps): ReactElement {
+  const fontScale = Math.min(useFontScale(), maximum);
   return <FontScaleContext value={fontScale}>{children}</FontScaleContext>;
 }
 

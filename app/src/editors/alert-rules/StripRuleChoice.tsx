@@ -5,10 +5,14 @@ import { StyleSheet, View } from "react-native";
 import { ruleIcons } from "../../screens/alerts/rule-icons";
 import { joinDetails } from "../../text/format";
 import { Card } from "../../ui/Card";
+import { FontScaleLimit } from "../../ui/font-scale";
 import { ListRow } from "../../ui/ListRow";
 import { SegmentedChoice, type Choice } from "../../ui/SegmentedChoice";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme";
+
+/** Keeps the three options on one line on a small phone. */
+const MAXIMUM_CHOICE_FONT_SCALE = 1.5;
 
 interface StripRuleChoiceProps {
   accountRule: AlertRule;
@@ -36,7 +40,9 @@ export function StripRuleChoice({ accountRule, value, onChange }: StripRuleChoic
         <Text variant="caption">{t("alerts.rules.accountRule", { state })}</Text>
       </ListRow>
       <View style={styles.choice}>
-        <SegmentedChoice label={label} options={options} value={value} onChange={onChange} />
+        <FontScaleLimit maximum={MAXIMUM_CHOICE_FONT_SCALE}>
+          <SegmentedChoice label={label} options={options} value={value} onChange={onChange} />
+        </FontScaleLimit>
       </View>
     </Card>
   );

@@ -7,7 +7,7 @@ import { useLocations } from "../../state/locations-store";
 import type { StripDetails } from "../../state/strips-store";
 import { getSearchTerms } from "../../text/search";
 import { EmptyState } from "../../ui/EmptyState";
-import { BarFontScale } from "../../ui/font-scale";
+import { FontScaleLimit } from "../../ui/font-scale";
 import { columnStyles, listContentStyles } from "../../ui/metrics";
 import { SearchField } from "../../ui/SearchField";
 import { Text } from "../../ui/Text";
@@ -101,7 +101,7 @@ export function OutletPicker({ strips, header, footer, listRef }: OutletPickerPr
       />
       {(error !== undefined || skippedCount > 0) && (
         <View style={[columnStyles.readable, styles.notice]}>
-          <BarFontScale>
+          <FontScaleLimit>
             <Text
               role={error ? "alert" : undefined}
               variant="caption"
@@ -110,7 +110,7 @@ export function OutletPicker({ strips, header, footer, listRef }: OutletPickerPr
             >
               {error ?? t("modes.editor.protectedWarning", { count: skippedCount })}
             </Text>
-          </BarFontScale>
+          </FontScaleLimit>
         </View>
       )}
     </>

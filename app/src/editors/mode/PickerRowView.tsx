@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useFontScale } from "../../ui/font-scale";
 import { outletIcons } from "../../ui/icons";
+import { useIsStacked } from "../../ui/metrics";
 import { SegmentedChoice } from "../../ui/SegmentedChoice";
 import { Text } from "../../ui/Text";
 import { colors, radii, sizes, spacing } from "../../ui/theme";
@@ -30,6 +31,7 @@ export const PickerRowView = memo(function PickerRowView(props: PickerRowViewPro
   const { row, choice, summary, onChoose, onToggle } = props;
   const { t } = useTranslation();
   const fontScale = useFontScale();
+  const isStacked = useIsStacked();
   const outlet = row.kind === "outlet" ? row.outlets[0] : undefined;
   const FixedIcon = outlet ? outletIcons[outlet.icon] : row.kind === "matches" && Search;
   const titleStyle = [styles.title, { flexBasis: MINIMUM_TITLE_WIDTHS[outlet ? "outlet" : "group"] * fontScale }];
@@ -51,7 +53,7 @@ export const PickerRowView = memo(function PickerRowView(props: PickerRowViewPro
     </View>
   );
   return (
-    <View style={[styles.row, styles[row.kind]]}>
+    <View style={[styles.row, styles[row.kind], isStacked && styles.stacked]}>
       {row.isExpanded === undefined ? (
         <View style={titleStyle}>
           {FixedIcon && <FixedIcon color={colors.textSecondary} size={18} />}
@@ -98,6 +100,8 @@ const styles = StyleSheet.create({
   location: { marginTop: spacing.md, paddingStart: 0 },
   strip: { marginTop: spacing.xs, borderRadius: radii.md, backgroundColor: colors.surface },
   outlet: { paddingVertical: 2 },
+  // Sets a title closer to its own choice than to the one above.
+  stacked: { marginTop: spacing.lg },
   title: {
     // Takes all the spare width of a line that it shares with the choice.
     flexGrow: 1000,

@@ -8,7 +8,7 @@ import { useRouteParams } from "../../navigation/routes";
 import { useStripDetails, type StripDetails } from "../../state/strips-store";
 import { Chip } from "../../ui/Chip";
 import { EmptyState } from "../../ui/EmptyState";
-import { BarFontScale } from "../../ui/font-scale";
+import { FontScaleLimit } from "../../ui/font-scale";
 import { Screen } from "../../ui/Screen";
 import { colors, sizes, spacing } from "../../ui/theme";
 import { MissingStripScreen } from "../strip/MissingStripScreen";
@@ -43,7 +43,7 @@ function MeteredConsumption({ strip }: { strip: StripDetails }): ReactElement {
       {strip.metersOutlets && (
         <View role="radiogroup" aria-label={t("energy.source")}>
           <ScrollView horizontal contentContainerStyle={styles.sources}>
-            <BarFontScale>
+            <FontScaleLimit>
               {sources.map(({ value, label }) => (
                 <Chip
                   key={String(value)}
@@ -53,7 +53,7 @@ function MeteredConsumption({ strip }: { strip: StripDetails }): ReactElement {
                   onPress={() => setOutletIndex(value)}
                 />
               ))}
-            </BarFontScale>
+            </FontScaleLimit>
           </ScrollView>
         </View>
       )}

@@ -7,7 +7,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { hasNativePager, pagerStyle } from "../../navigation/pager";
 import type { StripDetails } from "../../state/strips-store";
-import { BarFontScale } from "../../ui/font-scale";
+import { FontScaleLimit } from "../../ui/font-scale";
 import { Text } from "../../ui/Text";
 import { colors, tones } from "../../ui/theme";
 import { RangeReport } from "./RangeReport";
@@ -21,11 +21,11 @@ const TAB_OPTIONS: MaterialTopTabNavigationOptions = {
   tabBarActiveTintColor: colors.bright,
   tabBarInactiveTintColor: colors.textSecondary,
   tabBarLabel: ({ color, children }) => (
-    <BarFontScale>
+    <FontScaleLimit>
       <Text variant="label" color={color}>
         {children}
       </Text>
-    </BarFontScale>
+    </FontScaleLimit>
   ),
   tabBarPressColor: colors.surfacePressed,
   tabBarPressOpacity: 0.6,

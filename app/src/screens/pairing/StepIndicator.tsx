@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { PairingStep } from "../../state/pairing-flow";
-import { BarFontScale } from "../../ui/font-scale";
+import { FontScaleLimit } from "../../ui/font-scale";
 import { Text } from "../../ui/Text";
 import { colors, radii, spacing, tones } from "../../ui/theme";
 
@@ -27,11 +27,11 @@ export function StepIndicator({ stepName }: { stepName: PairingStep["name"] }): 
       {STEP_KEYS.map((key, index) => (
         <View key={key} style={styles.step}>
           <View style={[styles.bar, index <= currentIndex && styles.reachedBar]} />
-          <BarFontScale>
+          <FontScaleLimit>
             <Text variant="caption" color={index === currentIndex ? colors.accent : colors.textSecondary}>
               {t(`pairing.steps.${key}`)}
             </Text>
-          </BarFontScale>
+          </FontScaleLimit>
         </View>
       ))}
     </View>
