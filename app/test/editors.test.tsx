@@ -23,7 +23,7 @@ test("a save that ends after its sheet was closed leaves the next sheet open", a
   await openScreen("StripDetail", { stripId });
   await pressControl("button", /المصباح/);
   await typeText(t("strip.outletEditor.name"), "الثريا");
-  await pressControl("button", t("common.save"));
+  await pressControl("button", t("strip.outletEditor.save"));
   await pressControl("button", t("common.close"));
   await pressControl("button", /المروحة/);
 

@@ -77,7 +77,7 @@ function OutletFormSheet({ outlet, stripName }: { outlet: OutletDetails; stripNa
       footer={
         hasChanges && (
           <form.AppForm>
-            <form.SaveFooter />
+            <form.SaveFooter label={t("strip.outletEditor.save")} />
           </form.AppForm>
         )
       }
@@ -88,9 +88,6 @@ function OutletFormSheet({ outlet, stripName }: { outlet: OutletDetails; stripNa
       <form.AppField name="icon" listeners={{ onChange: offerProtection }}>
         {(field) => <field.ChoiceField label={t("strip.outletEditor.icon")} options={iconOptions} />}
       </form.AppField>
-      <form.AppField name="favourite">
-        {(field) => <field.SwitchField label={t("strip.outletEditor.favourite")} icon={Star} />}
-      </form.AppField>
       <form.AppField name="protected">
         {(field) => (
           <field.SwitchField
@@ -99,6 +96,9 @@ function OutletFormSheet({ outlet, stripName }: { outlet: OutletDetails; stripNa
             icon={Shield}
           />
         )}
+      </form.AppField>
+      <form.AppField name="favourite">
+        {(field) => <field.SwitchField label={t("strip.outletEditor.favourite")} icon={Star} />}
       </form.AppField>
       <form.AppForm>
         <form.DiscardGuard />

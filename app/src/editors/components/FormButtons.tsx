@@ -32,8 +32,8 @@ export function SaveButton(props: Partial<Omit<ButtonProps, "onPress" | "isBusy"
   );
 }
 
-/** A Screen's footer. It repeats the first field error, which may be scrolled out of view; the field announces it. */
-export function SaveFooter(): ReactElement {
+/** Ends a long form. It repeats the first field error, which may be scrolled out of view; the field announces it. */
+export function SaveFooter(props: { label?: string }): ReactElement {
   const error: string | undefined = useStore(
     useFormContext().store,
     (state: AnyFormState) => Object.values(state.fieldMeta).flatMap((meta) => meta?.errors ?? [])[0],
@@ -45,7 +45,7 @@ export function SaveFooter(): ReactElement {
           {error}
         </Text>
       )}
-      <SaveButton />
+      <SaveButton {...props} />
     </>
   );
 }

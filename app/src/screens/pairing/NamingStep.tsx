@@ -84,7 +84,7 @@ export function NamingStep({ flow, step, previousStrip, onAddAnother }: NamingSt
         )}
       </form.AppField>
       <form.AppForm>
-        <form.SaveButton />
+        <form.SaveFooter />
       </form.AppForm>
     </>
   );

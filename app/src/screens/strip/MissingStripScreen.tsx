@@ -1,7 +1,7 @@
 import Unplug from "lucide-react-native/icons/unplug";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useAppNavigation } from "../../navigation/routes";
+import { openTab, useAppNavigation } from "../../navigation/routes";
 import { useIsLive } from "../../state/connection-store";
 import { EmptyState } from "../../ui/EmptyState";
 import { Screen } from "../../ui/Screen";
@@ -12,6 +12,12 @@ export function MissingStripScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isLive = useIsLive();
+
+  function showStrips(): void {
+    navigation.popToTop();
+    openTab("Home");
+  }
+
   return (
     <Screen title={t("strip.fallbackTitle")}>
       {isLive ? (
@@ -19,7 +25,7 @@ export function MissingStripScreen(): ReactElement {
           icon={Unplug}
           title={t("strip.missing.title")}
           message={t("strip.missing.message")}
-          action={{ label: t("strip.showAll"), tone: "primary", onPress: navigation.popToTop }}
+          action={{ label: t("strip.showAll"), tone: "primary", onPress: showStrips }}
         />
       ) : (
         <StripsPlaceholder shape="rows" />

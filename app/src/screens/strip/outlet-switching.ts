@@ -71,7 +71,7 @@ async function confirmProtectedOff(outlet: Outlet): Promise<void> {
   const isConfirmed = await requestConfirmation({
     title: t("strip.confirmProtected.title", { name: isolateName(outlet.name) }),
     message: t(outlet.icon === "router" ? "strip.confirmProtected.routerMessage" : "strip.confirmProtected.message"),
-    confirmLabel: t("common.action.off"),
+    confirmLabel: t("strip.confirmProtected.confirm"),
   });
   if (isConfirmed) switchOutlet(outlet, false, { isConfirmed });
 }

@@ -29,6 +29,8 @@ export const strip = {
   confirmProtected: {
     title: "إطفاء المنفذ المحمي «{{name}}»؟",
     message: "سيبقى مطفأً إلى أن يُشغَّل من جديد.",
+    // «إطفاء» alone looks almost like the «إلغاء» beside it.
+    confirm: "إطفاء المنفذ",
     routerMessage: "إن كان المشترك يتصل عبر هذا الراوتر، فلن تستطيع تشغيل الراوتر من التطبيق بعد إطفائه.",
   },
   command: {
@@ -48,6 +50,7 @@ export const strip = {
     name: "اسم المنفذ",
     icon: "الأيقونة",
     icons: { router: "راوتر", computer: "حاسوب", tv: "تلفاز", fridge: "ثلاجة", lamp: "مصباح", other: "أخرى" },
+    save: "حفظ المنفذ",
     favourite: "في المفضلة",
     protectedHint: "لا يُطفأ إلا بتأكيد منك. يتخطاه «إطفاء الكل» والأوضاع والجداول والمؤقّتات.",
   },
