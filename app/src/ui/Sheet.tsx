@@ -6,9 +6,19 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
 import X from "lucide-react-native/icons/x";
-import { createContext, use, useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
+import {
+  createContext,
+  use,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, useWindowDimensions, View, type FlatListProps } from "react-native";
+import { Dimensions, Pressable, StyleSheet, useWindowDimensions, View, type FlatListProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create, createStore, useStore } from "zustand";
 import { confirmDiscard } from "./confirm";
@@ -20,8 +30,10 @@ import { SheetContext } from "./sheet-context";
 import { colors, radii, sizes, spacing } from "./theme";
 import { useBackAction } from "./use-back-action";
 
+const FULL_HEIGHT = ["100%"];
 const contentStyle = { ...columnStyles.readable, gap: spacing.md };
 const SLIDE_ANIMATION = { duration: 220 };
+const RESIZE_DEBOUNCE_MS = 300;
 
 interface SheetProps<Item> {
   title: string;
@@ -69,7 +81,9 @@ function SheetOverlay<Item>({
 }: SheetProps<Item>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const window = useWindowDimensions();
+  const windowWidth = useWindowDimensions().width;
+  const sheetRef = useRef<BottomSheet>(null);
+  useSnapAfterResize(sheetRef);
   // A store, so that a close request sees a keystroke that has not rendered yet.
   const [unsavedChanges] = useState(() => createStore<boolean>(() => false));
   const hasUnsavedChanges = useStore(unsavedChanges);
@@ -82,9 +96,7 @@ function SheetOverlay<Item>({
 
   useBackAction(requestClose);
 
-  // The gap above the sheet is not part of `topInset`: after a window resize, the library ignores a move to offset 0.
-  const maximumHeight = window.height - insets.top - spacing.xl;
-  const marginHorizontal = Math.max(0, (window.width - sizes.readableWidth) / 2);
+  const marginHorizontal = Math.max(0, (windowWidth - sizes.readableWidth) / 2);
   const paddingBottom = insets.bottom + spacing.lg;
   // A view, not padding: a browser does not report a change of padding, and the sheet would keep its height.
   const bottomSpacer = <View style={{ height: Math.max(footer ? footerHeight : 0, paddingBottom) - spacing.md }} />;
@@ -111,6 +123,7 @@ function SheetOverlay<Item>({
       <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={styles.backdrop} testID="sheet-backdrop" />
       <FooterContext value={footerContent}>
         <BottomSheet
+          ref={sheetRef}
           // The library's defaults expose the sheet, its handle and its background as sliders with English names.
           accessible={false}
           accessibilityRole={null}
@@ -120,9 +133,8 @@ function SheetOverlay<Item>({
           footerComponent={SheetFooter}
           style={[styles.sheet, { marginHorizontal }]}
           enableDynamicSizing={!isFullHeight}
-          maxDynamicContentSize={maximumHeight}
-          snapPoints={isFullHeight ? [maximumHeight] : undefined}
-          topInset={insets.top}
+          snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
+          topInset={insets.top + spacing.xl}
           animationConfigs={SLIDE_ANIMATION}
           enablePanDownToClose={!hasUnsavedChanges}
           // The padding that over-drag needs lets a browser scroll the sheet's frame to reveal a focused control.
@@ -153,6 +165,21 @@ function SheetOverlay<Item>({
       </FooterContext>
     </View>
   );
+}
+
+/** After a rotation or resize, the library leaves a sheet at its old offset if it must now fill the window. */
+function useSnapAfterResize(sheetRef: RefObject<BottomSheet | null>): void {
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const subscription = Dimensions.addEventListener("change", () => {
+      clearTimeout(timer);
+      timer = setTimeout(() => sheetRef.current?.expand(), RESIZE_DEBOUNCE_MS);
+    });
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  }, [sheetRef]);
 }
 
 function SheetFooter(props: BottomSheetFooterProps): ReactElement {
