@@ -111,7 +111,7 @@ test("with notifications denied, alerts reach the history and Settings says how 
   await expect(screen.getByTestId("notification")).toHaveCount(1);
   await openTab(page, "Settings");
   await expect(screen.getByText("الإشعارات محظورة")).toBeVisible();
-  await expect(screen.getByText("لتفعيلها: اضغط الأيقونة المجاورة لعنوان الصفحة")).toBeVisible();
+  await expect(screen.getByText("لتفعيل الإشعارات: اضغط الأيقونة المجاورة لعنوان الصفحة")).toBeVisible();
   await expect(screen.getByText("لا تصل الإشعارات في المتصفح بعد إغلاق الصفحة")).toBeVisible();
   expect(await listNotifications()).toEqual([]);
 });

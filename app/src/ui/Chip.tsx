@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: 6,
     minHeight: 40,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.lg,
     borderRadius: sizes.touchTarget / 2,
     borderWidth: 1,

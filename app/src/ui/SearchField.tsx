@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { FontScaleLimit } from "./font-scale";
 import { IconButton } from "./IconButton";
 import { Input } from "./Input";
+import { useIsStacked } from "./metrics";
 
 interface SearchFieldProps {
   /** Both the placeholder and the name for screen readers. */
@@ -15,12 +16,13 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   return (
     <FontScaleLimit>
       <Input
         label={label}
         placeholder={label}
-        icon={Search}
+        icon={isStacked ? undefined : Search}
         role="searchbox"
         enterKeyHint="search"
         autoCapitalize="none"

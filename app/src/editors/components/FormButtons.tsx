@@ -34,6 +34,7 @@ export function SaveButton(props: Partial<Omit<ButtonProps, "onPress" | "isBusy"
 
 /** Ends a long form. It repeats the first field error, which may be scrolled out of view; the field announces it. */
 export function SaveFooter(props: { label?: string }): ReactElement {
+  const { t } = useTranslation();
   const error: string | undefined = useStore(
     useFormContext().store,
     (state: AnyFormState) => Object.values(state.fieldMeta).flatMap((meta) => meta?.errors ?? [])[0],
@@ -42,7 +43,7 @@ export function SaveFooter(props: { label?: string }): ReactElement {
     <>
       {error !== undefined && (
         <Text aria-hidden variant="caption" color={colors.error} isCentered>
-          {error}
+          {error === t("validation.required") ? t("common.requiredFieldAbove") : error}
         </Text>
       )}
       <SaveButton {...props} />

@@ -23,6 +23,7 @@ export const common = {
   noLocation: "بدون موقع",
   ok: "حسنًا",
   remaining: "يتبقى {{countdown}}",
+  requiredFieldAbove: "أكمل الحقل المطلوب أعلاه.",
   retry: "أعد المحاولة",
   save: "حفظ",
   saveFailed: "لم تُحفظ تغييراتك. {{reason}}",
