@@ -1,6 +1,7 @@
 import {
   openScreen,
   pressControl,
+  receiveStrip,
   renderSignedInApp,
   renderSignedOutApp,
   runAndSettle,
@@ -10,7 +11,7 @@ import { screen, within } from "@testing-library/react-native";
 import { AccessibilityInfo, DeviceEventEmitter, Dimensions, Platform } from "react-native";
 import { navigationRef, type SharedParamList, type TabName } from "../src/navigation/routes";
 import { t } from "../src/text/i18n";
-import { requests } from "./support/fake-api";
+import { requests, responses } from "./support/fake-api";
 import { emitGatewayEvent, services } from "./support/fake-services";
 import { location, mode, notification, NOW, schedule, session, strip, timeZone } from "./support/fixtures";
 
@@ -127,6 +128,45 @@ describe("sheets", () => {
     expectText(t("locations.deleteMessage", { count: 1 }));
     expect(screen.queryByLabelText(t("locations.name"))).toBeNull();
   });
+});
+
+test("large text scales a line's height with its font size, up to each part's limit", async () => {
+  const window = Dimensions.get("window");
+  await renderSignedInApp();
+  await runAndSettle(() => Dimensions.set({ window: { ...window, fontScale: 3 } }));
+  expect(screen.getByText(t("strip.online"))).toHaveStyle({ fontSize: 26, lineHeight: 40 });
+  expect(screen.getByText(t("common.tabs.Modes"))).toHaveStyle({ fontSize: 15, lineHeight: 25 });
+  await runAndSettle(() => Dimensions.set({ window }));
+});
+
+test("Favourites counts an offline strip's outlet as unknown, not as off", async () => {
+  await renderSignedInApp();
+  await pressControl("tab", t("common.tabs.Favourites"));
+  await receiveStrip({ online: false, outlets: strip.outlets.map((outlet) => ({ ...outlet, state: "unknown" })) });
+  expect(screen.getByText("حالة منفذ واحد غير معروفة")).toBeOnTheScreen();
+});
+
+test("Strip Detail warns only of an unencrypted strip", async () => {
+  await openScreen("StripDetail", { stripId });
+  expect(screen.queryByText(t("strip.unencrypted"))).toBeNull();
+  await receiveStrip({ encrypted: false });
+  expectText(t("strip.unencrypted"));
+});
+
+test("a schedule's row names the protected outlet that it skips", async () => {
+  jest.spyOn(responses, `GET /strips/${stripId}/schedules`).mockReturnValueOnce([{ ...schedule, action: "off" }]);
+  await openScreen("Schedules", { stripId });
+  await receiveStrip({ outlets: strip.outlets.map((outlet) => ({ ...outlet, protected: true })) });
+  expect(screen.getByTestId("schedule-row")).toHaveTextContent(/المصباح.*محمي، فلن يُطفأ/);
+});
+
+test("Modes shows an error when it has no cache and the server is unreachable", async () => {
+  const connect = jest.spyOn(services.gateway, "connect");
+  connect.mockImplementation((_token, handlers) => handlers.onClose("unavailable"));
+  await renderSignedInApp();
+  await pressControl("tab", t("common.tabs.Modes"));
+  expectText(t("errors.network"));
+  connect.mockRestore();
 });
 
 test("a toggle shows a spinner, and moves only on the acknowledgement", async () => {

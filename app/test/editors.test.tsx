@@ -1,5 +1,4 @@
-import { openScreen, pressControl, runAndSettle, typeText } from "./support/render-app";
-import type { Strip } from "@qabas/contract";
+import { openScreen, pressControl, receiveStrip, runAndSettle, typeText } from "./support/render-app";
 import { screen } from "@testing-library/react-native";
 import { storeStrips } from "../src/state/strips-store";
 import { t } from "../src/text/i18n";
@@ -10,10 +9,6 @@ const stripId = strip.id;
 
 function getPatchBodies() {
   return requests.filter(({ route }) => route.startsWith("PATCH")).map(({ body }) => body);
-}
-
-async function receiveStrip(changes: Partial<Strip>) {
-  await runAndSettle(() => storeStrips([{ ...strip, revision: strip.revision + 1, ...changes }]));
 }
 
 test("a save that ends after its sheet was closed leaves the next sheet open", async () => {

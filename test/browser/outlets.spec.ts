@@ -15,6 +15,8 @@ test("acceptance check 5: a renamed outlet shows on Strip Detail and in the mode
   const sheet = page.getByRole("dialog");
 
   await sheet.getByLabel("اسم المنفذ").fill("  ");
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(sheet.getByRole("button", { name: "حفظ" }), "on a small phone").toBeInViewport();
   await sheet.getByRole("button", { name: "حفظ" }).click();
   await expect(sheet.getByRole("alert")).toContainText("مطلوب");
 

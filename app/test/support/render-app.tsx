@@ -1,13 +1,15 @@
 import "./native-modules";
 import { requests } from "./fake-api";
+import type { Strip } from "@qabas/contract";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { StackActions } from "@react-navigation/native";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { App } from "../../src/App";
 import { navigationRef } from "../../src/navigation/routes";
 import { clearSession } from "../../src/state/session-store";
+import { storeStrips } from "../../src/state/strips-store";
 import { services } from "./fake-services";
-import { NOW, session } from "./fixtures";
+import { NOW, session, strip } from "./fixtures";
 
 const FRAME_BATCH_MS = 100;
 
@@ -51,4 +53,8 @@ export async function pressControl(role: string, name: string | RegExp) {
 
 export async function typeText(label: string, text: string) {
   await runAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+export async function receiveStrip(changes: Partial<Strip>) {
+  await runAndSettle(() => storeStrips([{ ...strip, revision: strip.revision + 1, ...changes }]));
 }
