@@ -86,7 +86,6 @@ function TabButton({ name, isSelected, unreadCount, onPress }: TabButtonProps): 
         variant="caption"
         color={isSelected ? colors.bright : colors.textSecondary}
         numberOfLines={1}
-
         style={[styles.title, isSelected && styles.selectedTitle]}
       >
         {title}
@@ -96,8 +95,7 @@ function TabButton({ name, isSelected, unreadCount, onPress }: TabButtonProps): 
           <FontScaleLimit maximum={1}>
             <Badge
               tone="danger"
-
-              label={unreadCount > MAXIMUM_BADGE_COUNT ? `+${MAXIMUM_BADGE_COUNT}` : `${unreadCount}`}
+              label={unreadCount > MAXIMUM_BADGE_COUNT ? `${MAXIMUM_BADGE_COUNT}+` : `${unreadCount}`}
             />
           </FontScaleLimit>
         </View>

@@ -22,13 +22,7 @@ export function Badge({ label, icon: Icon, tone }: BadgeProps): ReactElement {
   return (
     <GluestackBadge style={StyleSheet.flatten([styles.badge, fill])}>
       {Icon && <Icon color={color} size={iconSize} />}
-      <Text
-        variant="caption"
-        color={color}
-        numberOfLines={1}
-
-        style={styles.label}
-      >
+      <Text variant="caption" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
     </GluestackBadge>

@@ -9,6 +9,13 @@ interface TextProps extends Omit<NativeTextProps, "maxFontSizeMultiplier"> {
   isCentered?: boolean;
 }
 
+const ARABIC_CHARACTER = /[\u0600-\u06ff]/;
+
+/** A right-to-left line is truncated at its left edge, which is the start of a Latin name. */
+function isTruncatableLatinText({ numberOfLines, children }: NativeTextProps): boolean {
+  return numberOfLines !== undefined && typeof children === "string" && !ARABIC_CHARACTER.test(children);
+}
+
 /** Applies the font scale itself: on Android, `maxFontSizeMultiplier` limits the font size but not the line height. */
 export function Text({
   variant = "body",
@@ -26,6 +33,7 @@ export function Text({
       style={[
         typography[variant],
         rightToLeftText,
+        isTruncatableLatinText(props) && { writingDirection: "ltr" },
         { color, minWidth: 0 },
         isCentered && { textAlign: "center" },
         style,

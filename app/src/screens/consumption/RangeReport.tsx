@@ -87,12 +87,7 @@ function Totals({ report }: { report: EnergyReport }): ReactElement {
         <Text variant="caption" color={colors.textSecondary}>
           {joinDetails(t("energy.total"), first === last ? first : t("energy.dateRange", { first, last }))}
         </Text>
-        <Text
-          variant="title"
-          color={colors.accent}
-
-          style={styles.total}
-        >
+        <Text variant="title" color={colors.accent} style={styles.total}>
           {formatKilowattHours(report.energyWh)}
         </Text>
       </View>

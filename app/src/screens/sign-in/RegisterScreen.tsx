@@ -49,7 +49,6 @@ export function RegisterScreen(): ReactElement {
         {(field) => (
           <field.TextField
             ref={emailInput}
-
             {...EMAIL_INPUT}
             {...NEXT_KEY}
             onSubmitEditing={() => passwordInput.current?.focus()}
