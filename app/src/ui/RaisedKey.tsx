@@ -1,7 +1,5 @@
-import "./absolute-fill-polyfill";
-import AwesomeButton from "@rcaferati/react-native-awesome-button";
-import { memo, type ReactElement, type ReactNode } from "react";
-import { Platform, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { radii, sizes, tones, type Tone } from "./theme";
 
 export interface RaisedKeyProps {
@@ -22,13 +20,7 @@ export interface RaisedKeyProps {
   children: ReactNode;
 }
 
-// Colour is state, so it changes in the same frame as the text on it.
-const KEY_MOTION = { animationDuration: 0 };
-
-// The library stretches with `width: "100%"` inside a parent that has no width, which browsers resolve to zero.
-const stretchStyle = Platform.select<object>({ web: { display: "grid", gridTemplateColumns: "100%" } });
-
-/** The library only draws the key: it would call `onPress` three frames after the tap, and has no setting for that. */
+/** A face above a darker edge. A press moves both down, which pushes the edge out of the key's bounds. */
 export function RaisedKey({ role = "button", width, height, ...props }: RaisedKeyProps): ReactElement {
   const tone = tones[props.tone];
   return (
@@ -44,42 +36,21 @@ export function RaisedKey({ role = "button", width, height, ...props }: RaisedKe
     >
       {({ pressed }) => (
         <View style={[styles.key, pressed && styles.pressedKey]}>
-          <KeyShape faceColor={pressed ? tone.pressed : tone.face} edgeColor={tone.edge} height={height} />
-          <View style={[styles.face, props.contentStyle]}>{props.children}</View>
+          <View style={[styles.edge, { backgroundColor: tone.edge }]} />
+          <View style={[styles.face, { backgroundColor: pressed ? tone.pressed : tone.face }, props.contentStyle]}>
+            {props.children}
+          </View>
         </View>
       )}
     </Pressable>
   );
 }
 
-const KeyShape = memo(function KeyShape(props: { faceColor: string; edgeColor: string; height: number }): ReactElement {
-  return (
-    <View aria-hidden>
-      <AwesomeButton
-        disabled
-        dangerouslySetPressableProps={{ role: "none", style: stretchStyle }}
-        stretch
-        height={props.height}
-        animateSize={false}
-        buttonStyle={KEY_MOTION}
-        raiseLevel={sizes.keyEdge}
-        borderRadius={radii.md}
-        paddingHorizontal={0}
-        backgroundColor={props.faceColor}
-        backgroundDarker={props.edgeColor}
-        backgroundShadow="transparent"
-      >
-        {/* Without a child, the library draws a loading placeholder. */}
-        <View />
-      </AwesomeButton>
-    </View>
-  );
-});
-
 const styles = StyleSheet.create({
   target: { borderRadius: radii.md, outlineOffset: 2, overflow: "hidden" },
-  key: { pointerEvents: "none" },
+  key: { flex: 1, pointerEvents: "none" },
   pressedKey: { transform: [{ translateY: sizes.keyEdge }] },
+  edge: { position: "absolute", top: sizes.keyEdge, bottom: 0, width: "100%", borderRadius: radii.md },
   face: {
     position: "absolute",
     top: 0,
@@ -87,5 +58,6 @@ const styles = StyleSheet.create({
     width: "100%",
     alignItems: "center",
     justifyContent: "center",
+    borderRadius: radii.md,
   },
 });

@@ -28,7 +28,7 @@ afterEach(() => expect(console.error).not.toHaveBeenCalled());
 export async function runAndSettle(action: () => void = () => {}) {
   // A press handler may return a promise that stays pending until its dialog is answered.
   await act(async () => void action());
-  // A key calls back some frames after its press; what it opens renders next, and then loads its data.
+  // Each batch of frames is one step: a screen opens, renders, and then loads its data.
   for (let batch = 0; batch < 3; batch++) await act(() => jest.advanceTimersByTimeAsync(FRAME_BATCH_MS));
 }
 
