@@ -1,7 +1,7 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Metro loads this file as CommonJS */
-const { getDefaultConfig } = require("expo/metro-config");
+const createMetroConfig = require("./create-metro-config");
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 const { getTransformOptions } = config.transformer;
 
 // Metro calls this once per bundle, cached or not. A phone has no origin of its own to default to.
