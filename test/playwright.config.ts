@@ -4,9 +4,10 @@ import { createLaunchOptions } from "./browser/support/chromium.ts";
 export default defineConfig({
   testDir: "browser",
   testMatch: "*.spec.ts",
-  globalSetup: "./browser/support/export-web-build.ts",
+  globalSetup: "./browser/support/global-setup.ts",
   fullyParallel: true,
-  workers: 2,
+  // Tests spend time waiting for frames and timers, so it takes three to keep two cores busy.
+  workers: 3,
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
