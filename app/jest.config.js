@@ -3,18 +3,17 @@ const UNTRANSPILED_PACKAGES = [
   "@gluestack",
   "@gorhom",
   "@legendapp",
-  "@rcaferati",
   "@react-native",
   "@react-navigation",
   "expo",
-  "gifted-charts-core",
   "lucide-react-native",
   "react-native",
   "standard-navigation",
 ];
 
 function createProject(platform) {
-  const caller = { name: "metro", bundler: "metro", platform };
+  // With the engine named, Babel applies the same few transforms as in a phone build.
+  const caller = { name: "metro", bundler: "metro", engine: "hermes", platform };
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,

@@ -29,10 +29,10 @@ export async function openTab(page: Page, tab: TabName | (typeof TAB_TITLES)[Tab
 
 /** Stores the session as the app does, and opens Home. */
 export async function openSignedInApp(page: Page, { token, user }: Session): Promise<void> {
-  // Written once, from a page that is not the app. An init script would undo a sign-out at the next reload.
-  await page.goto("/health");
   const storedState = JSON.stringify({ session: { token, user }, unrevokedTokens: [] });
-  await page.evaluate((value) => localStorage.setItem("qabas.session", value), storedState);
+  const initScript = await page.addInitScript((value) => localStorage.setItem("qabas.session", value), storedState);
   await page.goto("/");
+  // It would undo a sign-out at the next reload.
+  await initScript.dispose();
   await expect(page.getByRole("tab", { name: TAB_TITLES.Home })).toBeVisible();
 }
