@@ -27,6 +27,8 @@ function createProject(platform) {
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
       "/node_modules/(@react-native/babel-preset|react-native-worklets/plugin)/",
+      // These parts of those packages are plain CommonJS already.
+      "/node_modules/.*/(lib/commonjs|Renderer/implementations)/.*\\.js$",
     ],
   };
 }
