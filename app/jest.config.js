@@ -33,4 +33,5 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(createProject), maxWorkers: 2, testTimeout: 120_000 };
+// `npm test` runs Vitest and Metro at the same time, and one worker uses less CPU in all than two.
+module.exports = { projects: ["ios", "android"].map(createProject), maxWorkers: 1, testTimeout: 120_000 };
