@@ -51,6 +51,7 @@ test("a connection to the other process replaces the old one and takes over its 
   const { onStripServer } = await registerOnBoth();
   const strip = await pairManualStrip(onStripServer);
   const command = await sendCommand(onStripServer, strip, 0, true);
+  await expect.poll(() => strip.device.commands[0]?.cmdId).toBe(command.id);
   const moved = await connectManualStrip(strip.serial, { ...strip.gateway, url: phoneServer.gatewayUrl });
   await expect.poll(() => moved.commands[0]?.cmdId).toBe(command.id);
   await expect.poll(() => strip.device.client.connected).toBe(false);

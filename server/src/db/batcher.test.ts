@@ -1,4 +1,5 @@
 import { setImmediate } from "node:timers/promises";
+import { HOUR_MS } from "@qabas/contract";
 import { expect, test } from "vitest";
 import { createBatcher } from "./batcher.ts";
 
@@ -25,6 +26,12 @@ test("inputs that arrive while a batch is in flight form the next batch", async 
   finishFirstBatch();
   await Promise.all(results);
   expect(batches).toEqual([[1], [2, 3]]);
+});
+
+test("an input that finds the batcher idle does not wait for the pause", async () => {
+  const submit = createBatcher(async (inputs: string[]) => inputs, HOUR_MS);
+  await submit("first");
+  expect(await submit("second")).toBe("second");
 });
 
 test("a failed batch rejects its own callers and no later one", async () => {

@@ -10,7 +10,7 @@ interface QueuedItem<Input, Output> {
 
 /**
  * Group commit. One batch is in flight at a time, and inputs that arrive meanwhile form the next, in order.
- * `processBatch` returns one output per input, by index. `pauseMs` between batches trades latency for larger ones.
+ * `processBatch` returns one output per input, by index. `pauseMs` before a queued batch makes it larger.
  */
 export function createBatcher<Input, Output>(
   processBatch: (inputs: Input[]) => Promise<Output[]>,
@@ -28,7 +28,7 @@ export function createBatcher<Input, Output>(
       } catch (error) {
         for (const item of batch) item.reject(error);
       }
-      if (pauseMs > 0) await sleep(pauseMs);
+      if (pauseMs > 0 && queue.length > 0) await sleep(pauseMs);
     }
     isDraining = false;
   }
