@@ -1,5 +1,3 @@
-import { AnimationResolver } from "@gluestack-style/animation-resolver";
-import { MotionAnimationDriver } from "@gluestack-style/legend-motion-animation-driver";
 import { createConfig } from "@gluestack-style/react";
 import { PortalProvider } from "@gorhom/portal";
 import { StatusBar } from "expo-status-bar";
@@ -16,12 +14,8 @@ import { useIsSheetOpen } from "./Sheet";
 import { colors } from "./theme";
 import { ToastHost } from "./ToastHost";
 
-// gluestack supplies behaviour only; every style comes from theme.ts. Its dialog renders no view without the plugin.
-const gluestackConfig = createConfig({
-  aliases: {},
-  tokens: {},
-  plugins: [new AnimationResolver(MotionAnimationDriver)],
-});
+// gluestack supplies behaviour only; every style comes from theme.ts.
+const gluestackConfig = createConfig({ aliases: {}, tokens: {} });
 
 // react-native-web resolves `start` and `end` from the nearest `dir`. Phones take their direction from the app config.
 const webDirection = { dir: "rtl" };

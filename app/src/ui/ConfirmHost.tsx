@@ -1,16 +1,27 @@
+import { createAlertDialog } from "@gluestack-ui/alert-dialog";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Button } from "./Button";
 import { ButtonRow } from "./ButtonRow";
 import { answerConfirmation, useConfirmStore } from "./confirm";
 import { FontScaleLimit } from "./font-scale";
-import { AlertDialog, AlertDialogContent } from "./gluestack";
 import { Text } from "./Text";
 import { colors, radii, spacing } from "./theme";
 
 /** Keeps the consequence in view above the buttons on a small phone. */
 const MAXIMUM_DIALOG_FONT_SCALE = 1.5;
+
+// The themed dialog adds an animation library, and always asks for the native driver, which a browser warns about.
+const AlertDialog = createAlertDialog({
+  Root: View,
+  Content: View,
+  CloseButton: View,
+  Header: View,
+  Footer: View,
+  Body: View,
+  Backdrop: View,
+});
 
 function cancelConfirmation(): void {
   answerConfirmation(false);
@@ -23,7 +34,7 @@ export function ConfirmHost(): ReactElement | null {
   const { title, message, confirmLabel, cancelLabel = t("common.cancel"), tone = "danger" } = confirmation;
   return (
     <AlertDialog isOpen onClose={cancelConfirmation} style={styles.backdrop}>
-      <AlertDialogContent role="alertdialog" aria-label={title} style={styles.dialog}>
+      <AlertDialog.Content role="alertdialog" aria-label={title} style={styles.dialog}>
         <ScrollView persistentScrollbar contentContainerStyle={styles.texts}>
           <FontScaleLimit maximum={MAXIMUM_DIALOG_FONT_SCALE}>
             <Text variant="heading" role="heading">
@@ -38,7 +49,7 @@ export function ConfirmHost(): ReactElement | null {
             <Button label={confirmLabel} tone={tone} onPress={() => answerConfirmation(true)} />
           </ButtonRow>
         </FontScaleLimit>
-      </AlertDialogContent>
+      </AlertDialog.Content>
     </AlertDialog>
   );
 }

@@ -1,5 +1,4 @@
 // The package's index builds every gluestack component at start, and bundles the react-aria code behind them all.
-export { AlertDialog, AlertDialogContent } from "@gluestack-ui/themed/build/components/AlertDialog";
 export { Badge } from "@gluestack-ui/themed/build/components/Badge";
 export { Input, InputField } from "@gluestack-ui/themed/build/components/Input";
 export { GluestackUIProvider } from "@gluestack-ui/themed/build/components/Provider";

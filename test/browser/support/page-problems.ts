@@ -3,7 +3,7 @@ import type { BrowserContext } from "@playwright/test";
 /** The lines that Chromium itself logs for an error status or a lost connection, which tests cause on purpose. */
 const FAILED_REQUEST_LINE = /^(Failed to load resource: |WebSocket connection to '.*' failed)/;
 
-/** Appends to `problems` every console error, uncaught exception and request to another host. */
+/** Appends to `problems` every console error or warning, uncaught exception and request to another host. */
 export function recordPageProblems(context: BrowserContext, serverUrl: string, problems: string[]): void {
   function checkHost(url: string): void {
     const { hostname } = new URL(url);
@@ -13,7 +13,8 @@ export function recordPageProblems(context: BrowserContext, serverUrl: string, p
 
   context.on("console", (message) => {
     const text = message.text();
-    if (message.type() === "error" && !FAILED_REQUEST_LINE.test(text)) problems.push(`console error: ${text}`);
+    const isProblem = ["error", "warning"].includes(message.type()) && !FAILED_REQUEST_LINE.test(text);
+    if (isProblem) problems.push(`console ${message.type()}: ${text}`);
   });
   context.on("weberror", (webError) => problems.push(`page error: ${webError.error().stack || webError.error()}`));
   context.on("request", (request) => checkHost(request.url()));
