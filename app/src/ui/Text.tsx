@@ -12,8 +12,8 @@ interface TextProps extends Omit<NativeTextProps, "maxFontSizeMultiplier"> {
 const ARABIC_CHARACTER = /[\u0600-\u06ff]/;
 
 /** A right-to-left line is truncated at its left edge, which is the start of a Latin name. */
-function isTruncatableLatinText({ numberOfLines, children }: NativeTextProps): boolean {
-  return numberOfLines !== undefined && typeof children === "string" && !ARABIC_CHARACTER.test(children);
+function isSingleLatinLine({ numberOfLines, children }: NativeTextProps): boolean {
+  return numberOfLines === 1 && typeof children === "string" && !ARABIC_CHARACTER.test(children);
 }
 
 /** Applies the font scale itself: on Android, `maxFontSizeMultiplier` limits the font size but not the line height. */
@@ -33,7 +33,7 @@ export function Text({
       style={[
         typography[variant],
         rightToLeftText,
-        isTruncatableLatinText(props) && { writingDirection: "ltr" },
+        isSingleLatinLine(props) && { writingDirection: "ltr" },
         { color, minWidth: 0 },
         isCentered && { textAlign: "center" },
         style,
