@@ -7,6 +7,9 @@ import { hasExpired } from "./command-deadline.ts";
 import { insertCommands, type CommandRequest, type InsertResult, type Refusal } from "./insert-commands.ts";
 import { toCommandMessage, type StoredCommand } from "./stored-command.ts";
 
+// The first commands of a large run are sent and confirmed while the rest are being stored.
+const INSERT_BATCH_SIZE = 64;
+
 const REFUSAL_MESSAGES: Record<Refusal | "expired", string> = {
   not_found: "strip not found",
   invalid: "outlet: the strip has no outlet with this index",
@@ -29,7 +32,9 @@ export class CommandService {
     private readonly context: ServerContext,
     private readonly deliverCommand: (command: StoredCommand) => void,
   ) {
-    this.insertCommand = createBatcher((requests) => insertCommands(context.commandDatabase, requests));
+    this.insertCommand = createBatcher((requests) => insertCommands(context.commandDatabase, requests), {
+      maximumBatchSize: INSERT_BATCH_SIZE,
+    });
   }
 
   /** Stores the command and then sends it. A repeated request returns the stored command. */

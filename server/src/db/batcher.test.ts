@@ -29,7 +29,7 @@ test("inputs that arrive while a batch is in flight form the next batch", async 
 });
 
 test("an input that finds the batcher idle does not wait for the pause", async () => {
-  const submit = createBatcher(async (inputs: string[]) => inputs, HOUR_MS);
+  const submit = createBatcher(async (inputs: string[]) => inputs, { pauseMs: HOUR_MS });
   await submit("first");
   expect(await submit("second")).toBe("second");
 });

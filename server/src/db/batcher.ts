@@ -1,6 +1,10 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-const MAXIMUM_BATCH_SIZE = 2000;
+interface BatcherOptions {
+  maximumBatchSize?: number;
+  /** The wait before a batch that queued behind another. It trades latency for larger batches. */
+  pauseMs?: number;
+}
 
 interface QueuedItem<Input, Output> {
   input: Input;
@@ -10,18 +14,18 @@ interface QueuedItem<Input, Output> {
 
 /**
  * Group commit. One batch is in flight at a time, and inputs that arrive meanwhile form the next, in order.
- * `processBatch` returns one output per input, by index. `pauseMs` before a queued batch makes it larger.
+ * `processBatch` returns one output per input, by index.
  */
 export function createBatcher<Input, Output>(
   processBatch: (inputs: Input[]) => Promise<Output[]>,
-  pauseMs = 0,
+  { maximumBatchSize = 2000, pauseMs = 0 }: BatcherOptions = {},
 ): (input: Input) => Promise<Output> {
   const queue: QueuedItem<Input, Output>[] = [];
   let isDraining = false;
 
   async function drainQueue(): Promise<void> {
     while (queue.length > 0) {
-      const batch = queue.splice(0, MAXIMUM_BATCH_SIZE);
+      const batch = queue.splice(0, maximumBatchSize);
       try {
         const outputs = await processBatch(batch.map((item) => item.input));
         batch.forEach((item, index) => item.resolve(outputs[index] as Output));

@@ -23,10 +23,9 @@ export class LinkRegistry implements GatewayHandlers, LinkOwner {
     private readonly Pairing: PairingModel,
   ) {
     const { commandDatabase, clock, events, hints, jobs } = context;
-    this.readLogin = createBatcher(
-      (usernames) => readLogins(commandDatabase, usernames, clock.now()),
-      CONNECT_BATCH_PAUSE_MS,
-    );
+    this.readLogin = createBatcher((usernames) => readLogins(commandDatabase, usernames, clock.now()), {
+      pauseMs: CONNECT_BATCH_PAUSE_MS,
+    });
 
     events.on("accountDeleted", ({ userId }) => hints.broadcast("accountDeleted", userId));
     hints.addListener("accountDeleted", (userId) => this.resetLinks((handler) => handler.userId === userId));

@@ -27,11 +27,14 @@ export class StripSessions {
     private readonly writer: StateWriter,
   ) {
     const { commandDatabase, hints, jobs, settings } = context;
-    this.acquireStrip = createBatcher(async (usernames) => {
-      // What a strip's previous connection received must be stored before its epoch ends.
-      await writer.flush();
-      return acquireStrips(commandDatabase, usernames);
-    }, CONNECT_BATCH_PAUSE_MS);
+    this.acquireStrip = createBatcher(
+      async (usernames) => {
+        // What a strip's previous connection received must be stored before its epoch ends.
+        await writer.flush();
+        return acquireStrips(commandDatabase, usernames);
+      },
+      { pauseMs: CONNECT_BATCH_PAUSE_MS },
+    );
     this.readBacklog = createBatcher((stripIds) => readCommandBacklogs(commandDatabase, stripIds));
     this.sendHint = createBatcher(async (stripIds: string[]) => {
       hints.broadcast("stripsChanged", [...new Set(stripIds)]);
