@@ -59,5 +59,6 @@ export function planRun(requested: ModeEntry[], targets: Map<string, RunTarget>,
     const cmdId = skipReason ? null : (wholeStripCommandIds.get(stripId) ?? addCommand(target, outletIndex, state));
     plan.entries.push({ stripId, outletIndex, state, result: skipReason ?? "pending", cmdId });
   }
-  return plan;
+  // Adjacent commands share a batch, so a strip gets one write and its state is stored once.
+  return { entries: plan.entries, commands: [...groupBy(plan.commands, ({ serial }) => serial).values()].flat() };
 }
