@@ -240,7 +240,7 @@ test("two processes fire each schedule and timer once, in order", async () => {
   await server.advanceWithReports(30_000, [strip]);
 
   // Both processes read the due rows, then wait for this lock, so that their claims race.
-  const unlockTable = await lockTable(server, "schedule_firings");
+  const unlockTable = await lockTable(server, "schedules");
   const clockJump = server.clock.setTime("2027-01-10T07:01Z");
   await expect.poll(() => countBlockedStatements(server, "UPDATE schedules SET next_run_at")).toBe(2);
   await unlockTable();

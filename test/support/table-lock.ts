@@ -1,4 +1,5 @@
 import pg from "pg";
+import { onTestFinished } from "vitest";
 import type { TestServer } from "./test-server.ts";
 
 const SELECT_BLOCKED_STATEMENTS = `
@@ -9,6 +10,7 @@ const SELECT_BLOCKED_STATEMENTS = `
 export async function lockTable(server: TestServer, tableName: string) {
   const client = new pg.Client(server.databaseUrl);
   await client.connect();
+  onTestFinished(() => client.end());
   await client.query(`BEGIN; LOCK TABLE ${tableName} IN SHARE MODE`);
   return () => client.end();
 }
