@@ -2,7 +2,7 @@ import type pg from "pg";
 import { createBatcher } from "../db/batcher.ts";
 
 const ADAPTER_NOTIFY_SQL = "SELECT pg_notify($1, $2)";
-// PostgreSQL delivers a statement's notifications in order, and identical ones once, which no listener can tell apart.
+// PostgreSQL delivers a statement's notifications in order, and identical ones once. Every message is idempotent.
 const BATCH_NOTIFY_SQL = `
   SELECT count(pg_notify(channel, payload)) FROM unnest($1::text[], $2::text[]) AS message (channel, payload)`;
 
