@@ -22,5 +22,9 @@ export function AlertRulesEditor(): ReactElement {
   const header = { title: t("alerts.rules.title"), subtitle };
   if (rules && strips)
     return <RulesForm rules={rules} stripId={stripId} strips={strip ? [strip] : strips} header={header} />;
-  return <Screen {...header}>{<SyncPlaceholder error={error} onRetry={reload} />}</Screen>;
+  return (
+    <Screen {...header}>
+      <SyncPlaceholder error={error} onRetry={reload} />
+    </Screen>
+  );
 }

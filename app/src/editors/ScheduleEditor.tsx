@@ -6,11 +6,9 @@ import { TimeZoneNotice } from "../screens/schedules/TimeZoneNotice";
 import { MissingStripScreen } from "../screens/strip/MissingStripScreen";
 import { createSchedule, deleteSchedule, editSchedule, useSchedules } from "../state/schedules-store";
 import { useStripDetails, type StripDetails } from "../state/strips-store";
-import { describeError } from "../text/error-text";
 import { describeSchedule } from "../text/schedule-text";
-import { ErrorState } from "../ui/ErrorState";
+import { LoadPlaceholder } from "../ui/LoadPlaceholder";
 import { Screen } from "../ui/Screen";
-import { Shimmer } from "../ui/Shimmer";
 import { saveChangedFields } from "./components/changed-fields";
 import { FieldFrame } from "./components/FieldFrame";
 import { useEditorForm } from "./components/use-editor-form";
@@ -39,11 +37,7 @@ export function ScheduleEditor(): ReactElement {
 
   if (!strip) return <MissingStripScreen />;
   if (schedule || scheduleId === undefined) return <ScheduleForm strip={strip} schedule={schedule} />;
-  return (
-    <Screen title={t("schedules.editor.editTitle")}>
-      {error ? <ErrorState message={describeError(error)} onRetry={reload} /> : <Shimmer />}
-    </Screen>
-  );
+  return <Screen title={t("schedules.editor.editTitle")}>{<LoadPlaceholder error={error} onRetry={reload} />}</Screen>;
 }
 
 function ScheduleForm({ strip, schedule }: { strip: StripDetails; schedule: Schedule | undefined }): ReactElement {

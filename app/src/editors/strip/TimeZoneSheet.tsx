@@ -4,13 +4,11 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Resource } from "../../state/resource-store";
-import { describeError } from "../../text/error-text";
-import { ErrorState } from "../../ui/ErrorState";
+import { LoadPlaceholder } from "../../ui/LoadPlaceholder";
 import { ListRow } from "../../ui/ListRow";
 import { Notice } from "../../ui/Notice";
 import { SearchField } from "../../ui/SearchField";
 import { Sheet } from "../../ui/Sheet";
-import { Shimmer } from "../../ui/Shimmer";
 import { colors } from "../../ui/theme";
 import { searchTimeZones } from "./time-zone-choices";
 
@@ -48,7 +46,7 @@ export function TimeZoneSheet({ timeZones, selectedName, onSelect, onClose }: Ti
     >
       {zones && <TimeZoneSearch onChange={setQuery} />}
       {zones && choices.length === 0 && <Notice message={t("stripEditor.noTimeZones")} />}
-      {!zones && (error ? <ErrorState message={describeError(error)} onRetry={reload} /> : <Shimmer />)}
+      {!zones && <LoadPlaceholder error={error} onRetry={reload} />}
     </Sheet>
   );
 }

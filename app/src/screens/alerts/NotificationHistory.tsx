@@ -9,12 +9,11 @@ import { markAllNotificationsRead, useNotifications, useUnreadCount } from "../.
 import { useServerTimeMs } from "../../state/server-time";
 import { describeError } from "../../text/error-text";
 import { EmptyState } from "../../ui/EmptyState";
-import { ErrorState } from "../../ui/ErrorState";
+import { LoadPlaceholder } from "../../ui/LoadPlaceholder";
 import { IconKey } from "../../ui/IconKey";
 import { listContentStyles } from "../../ui/metrics";
 import { Notice } from "../../ui/Notice";
 import { Screen } from "../../ui/Screen";
-import { Shimmer } from "../../ui/Shimmer";
 import { TextButton } from "../../ui/TextButton";
 import { NotificationRow } from "./NotificationRow";
 
@@ -53,11 +52,7 @@ export function NotificationHistory({ stripId, subtitle, listHeader }: Notificat
         />
       );
     }
-    return error ? (
-      <ErrorState message={describeError(error)} onRetry={reload} />
-    ) : (
-      <Shimmer height={PLACEHOLDER_HEIGHT} />
-    );
+    return <LoadPlaceholder error={error} onRetry={reload} height={PLACEHOLDER_HEIGHT} />;
   }
 
   function renderFooter(): ReactElement | null {

@@ -6,14 +6,12 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useEnergyReport } from "../../state/energy-store";
 import type { StripDetails } from "../../state/strips-store";
-import { describeError } from "../../text/error-text";
 import { formatKilowattHours, joinDetails } from "../../text/format";
 import { Card } from "../../ui/Card";
 import { EmptyState } from "../../ui/EmptyState";
-import { ErrorState } from "../../ui/ErrorState";
+import { LoadPlaceholder } from "../../ui/LoadPlaceholder";
 import { listContentStyles } from "../../ui/metrics";
 import { Notice } from "../../ui/Notice";
-import { Shimmer } from "../../ui/Shimmer";
 import { Text } from "../../ui/Text";
 import { colors, spacing } from "../../ui/theme";
 import { TimeZoneNotice } from "../schedules/TimeZoneNotice";
@@ -45,8 +43,7 @@ function ReportContent({ strip, query }: RangeReportProps): ReactElement {
     }, [reload]),
   );
 
-  if (!report)
-    return error ? <ErrorState message={describeError(error)} onRetry={reload} /> : <Shimmer count={2} height={180} />;
+  if (!report) return <LoadPlaceholder error={error} onRetry={reload} count={2} height={180} />;
   const chartModel = createChartModel(report, query.range);
   if (!chartModel)
     return <EmptyState icon={ChartLine} title={t("energy.empty.title")} message={t("energy.empty.message")} />;
