@@ -66,7 +66,8 @@ test("a strip cannot acknowledge another strip's command", async () => {
   const { account, strip } = await setUp();
   const otherStrip = await pairManualStrip(account);
   const command = await sendCommand(account, strip, 0, true);
-  await otherStrip.device.sendAck(command.id);
+  await strip.device.waitForCommand(command.id);
+  await otherStrip.device.publish("ack", { cmdId: command.id, ok: true });
   await server.clock.advance(10_000);
   expect(await waitForOutcome(account, command)).toBe("timeout");
 });

@@ -23,9 +23,15 @@ export async function connectManualStrip(serial: string, gateway: GatewayLogin, 
   const publish = (name: string, body: object) =>
     client.publishAsync(`${topic}/${name}`, JSON.stringify(body), { qos: 1 });
 
+  // The 202 can precede the command's delivery, and the server ignores an ack for a command that it has not loaded yet.
+  const waitForCommand = (cmdId: string) =>
+    waitUntil(`the strip has received command ${cmdId}`, () => commands.some((command) => command.cmdId === cmdId));
+
   return {
     client,
     commands,
+    publish,
+    waitForCommand,
     sendInfo: (fields: object = {}) =>
       publish("info", { serial, outletCount: 4, supportsMetering: true, firmware: "1.0.0", ...fields }),
     sendReport: (relays: boolean[]) =>
@@ -35,7 +41,10 @@ export async function connectManualStrip(serial: string, gateway: GatewayLogin, 
         online: true,
         outlets: relays.map((on, i) => ({ i, on, w: on ? 10 : 0 })),
       }),
-    sendAck: (cmdId: string, ok = true) => publish("ack", { cmdId, ok }),
+    async sendAck(cmdId: string) {
+      await waitForCommand(cmdId);
+      await publish("ack", { cmdId, ok: true });
+    },
   };
 }
 
