@@ -3,12 +3,14 @@ import * as z from "zod";
 const INVISIBLE_MARKS = "\\u061c\\u200b\\u200e\\u200f\\u202a-\\u202e\\u2066-\\u2069\\ufeff";
 const ANY_INVISIBLE_MARK = new RegExp(`[${INVISIBLE_MARKS}]`, "g");
 const VISIBLE_CHARACTER = new RegExp(`[^\\s${INVISIBLE_MARKS}]`);
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 const EASTERN_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
 
 /** Removes direction marks and outer spaces, and converts Arabic-Indic and Persian digits to ASCII. */
 export function normalizeTypedInput(text: string): string {
+  if (!NON_ASCII_CHARACTER.test(text)) return text.trim();
   return (
     text
       .replace(ANY_INVISIBLE_MARK, "")

@@ -9,7 +9,7 @@ export interface Lifetime {
   deadline: number;
 }
 
-const deadlineSchema = z.iso.datetime({ offset: true });
+const deadlineSchema = z.compile(z.iso.datetime({ offset: true }));
 
 export function createLifetime(now: number, requestedDeadline = Infinity): Lifetime {
   return { createdAt: now, deadline: Math.min(now + TIMINGS.commandTimeoutMs, requestedDeadline) };

@@ -3,6 +3,7 @@ import type { RequestHandler, Router } from "express";
 import * as z from "zod";
 import type { ServerContext } from "../context.ts";
 import { requireFound } from "../http/api-error.ts";
+import { sendJson } from "../http/api-response.ts";
 import { getCaller } from "../http/caller.ts";
 import { parseInput } from "../http/request-input.ts";
 import { parseLifetime } from "./command-deadline.ts";
@@ -28,11 +29,7 @@ export function createCommandHandler({ clock }: ServerContext, commands: Command
       createdAt,
       deadline,
     });
-    // `response.json` adds charset and freshness handling that this, the busiest route, does not need.
-    response
-      .status(202)
-      .setHeader("Content-Type", "application/json")
-      .end(JSON.stringify(toCommand(command)));
+    sendJson(response, 202, toCommand(command));
   };
 }
 

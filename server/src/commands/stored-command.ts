@@ -1,4 +1,5 @@
 import type { Command, CommandMessage } from "@qabas/contract";
+import { formatTimestamp } from "../format-timestamp.ts";
 
 /** A row of `commands`, with times in epoch milliseconds. */
 export interface StoredCommand extends Omit<Command, "createdAt" | "deadline" | "ackedAt"> {
@@ -27,9 +28,9 @@ export function toCommand(command: StoredCommand): Command {
     action: command.action,
     source: command.source,
     status: command.status,
-    createdAt: new Date(command.createdAt).toISOString(),
-    deadline: new Date(command.deadline).toISOString(),
-    ackedAt: command.ackedAt === null ? null : new Date(command.ackedAt).toISOString(),
+    createdAt: formatTimestamp(command.createdAt),
+    deadline: formatTimestamp(command.deadline),
+    ackedAt: command.ackedAt === null ? null : formatTimestamp(command.ackedAt),
   };
 }
 

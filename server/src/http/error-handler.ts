@@ -4,6 +4,7 @@ import type { Logger } from "pino";
 import { ForeignKeyConstraintError } from "sequelize";
 import { isDatabaseOutage } from "../db/database.ts";
 import { ApiError } from "./api-error.ts";
+import { sendJson } from "./api-response.ts";
 
 function toApiError(error: unknown): ApiError | null {
   if (error instanceof ApiError) return error;
@@ -28,6 +29,6 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error, request, response, _next) => {
     const body = toErrorBody(error, logger);
     logger.debug({ method: request.method, path: request.path, code: body.error.code }, "request refused");
-    response.status(ERROR_STATUSES[body.error.code]).json(body);
+    sendJson(response, ERROR_STATUSES[body.error.code], body);
   };
 }

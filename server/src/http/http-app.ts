@@ -5,6 +5,7 @@ import helmet from "helmet";
 import type { ApiRouters, ServerContext } from "../context.ts";
 import type { AccessGuard } from "./access-guard.ts";
 import { ApiError } from "./api-error.ts";
+import { API_HEADERS } from "./api-response.ts";
 import { createErrorHandler } from "./error-handler.ts";
 
 const PREFLIGHT_CACHE_SECONDS = 7200;
@@ -16,16 +17,18 @@ interface HttpParts {
   webHandler: RequestHandler;
 }
 
-// JSON needs only these of helmet's headers, and every header costs time on the command path.
-const API_HEADERS = new Map([
-  ["Cache-Control", "no-store"],
-  ["Content-Security-Policy", "default-src 'none'; frame-ancestors 'none'"],
-  ["Strict-Transport-Security", "max-age=31536000; includeSubDomains"],
-  ["X-Content-Type-Options", "nosniff"],
-]);
-
 // Any origin may call: sessions are bearer tokens, so a browser sends no credentials by itself.
-const allowAnyOrigin = cors({ maxAge: PREFLIGHT_CACHE_SECONDS });
+const setCorsHeaders = cors({ maxAge: PREFLIGHT_CACHE_SECONDS });
+
+const allowAnyOrigin: RequestHandler = (request, response, next) => {
+  if (request.headers.origin === undefined) next();
+  else setCorsHeaders(request, response, next);
+};
+
+const setApiHeaders: RequestHandler = (request, response, next) => {
+  response.setHeaders(API_HEADERS);
+  allowAnyOrigin(request, response, next);
+};
 
 const setPageHeaders = helmet({
   contentSecurityPolicy: {
@@ -49,12 +52,6 @@ export function configureHttpApp(
   // Every body is JSON, whatever its Content-Type says.
   const parseJson = express.json({ limit: LIMITS.requestBytes, type: () => true });
 
-  const setApiHeaders: RequestHandler = (request, response, next) => {
-    response.setHeaders(API_HEADERS);
-    if (request.headers.origin === undefined) next();
-    else allowAnyOrigin(request, response, next);
-  };
-
   const requireDatabase: RequestHandler = (_request, _response, next) => {
     guard.requireDatabase();
     next();
@@ -68,8 +65,8 @@ export function configureHttpApp(
 
   app.disable("etag").disable("x-powered-by");
   app.set("trust proxy", context.settings.trustProxy ?? false);
-  // The busiest route is matched first, without a pass through the nested routers.
-  app.post("/api/commands", setApiHeaders, parseJson, requireCaller, commandHandler);
+  // The busiest route is matched first, without a pass through the nested routers. `sendJson` sets its headers.
+  app.post("/api/commands", allowAnyOrigin, parseJson, requireCaller, commandHandler);
   const api = Router().use(setApiHeaders, requireDatabase, parseJson);
   api.use(routers.anonymous, requireCaller, routers.authenticated, rejectUnknownPath);
   app.use("/api", api);

@@ -7,6 +7,7 @@ import type {
   StripState,
 } from "@qabas/contract";
 import type { Clock } from "../clock.ts";
+import { formatTimestamp } from "../format-timestamp.ts";
 import { getRoomName, type LiveServer } from "./live-server.ts";
 
 function toReportOutlets(state: StripState): ReportMessage["outlets"] {
@@ -24,13 +25,13 @@ export class LiveChannel {
   ) {}
 
   sendReport(serial: string, state: StripState): void {
-    const ts = new Date(this.clock.now()).toISOString();
+    const ts = formatTimestamp(this.clock.now());
     const report = { serial, ts, online: state.online, outlets: toReportOutlets(state) };
     this.io.to(getRoomName("strip", state.stripId)).emit("report", report, state);
   }
 
   sendCommand(command: CommandMessage, { stripId, deadline }: { stripId: string; deadline: number }): void {
-    const details = { stripId, deadline: new Date(deadline).toISOString() };
+    const details = { stripId, deadline: formatTimestamp(deadline) };
     this.io.to(getRoomName("strip", stripId)).emit("command", command, details);
   }
 

@@ -38,10 +38,11 @@ export function isOfflineAt({ lastSeenAt }: StoredLiveState, time: number): bool
 
 /** Records a message. After an outage, nothing reported before it counts as known. */
 export function markSeen(state: LiveState, receivedAt: number): LiveState {
+  const { watts, outlets, meterReadTimes } = state;
   const lastSeenAt = Math.max(state.lastSeenAt, receivedAt);
-  if (!isOfflineAt(state, receivedAt)) return { ...state, lastSeenAt };
-  const outlets = state.outlets.map((outlet): LiveOutlet => ({ ...outlet, state: "unknown", watts: null }));
-  return { ...state, lastSeenAt, watts: null, outlets };
+  if (!isOfflineAt(state, receivedAt)) return { lastSeenAt, watts, outlets, meterReadTimes };
+  const unknownOutlets = outlets.map((outlet): LiveOutlet => ({ ...outlet, state: "unknown", watts: null }));
+  return { lastSeenAt, watts: null, outlets: unknownOutlets, meterReadTimes };
 }
 
 function sumWatts(outlets: LiveOutlet[]): number | null {
