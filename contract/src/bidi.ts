@@ -19,6 +19,10 @@ export function isolateName(name: string): string {
   return (LATIN_BEFORE_ARABIC.test(text) ? RIGHT_TO_LEFT_ISOLATE : FIRST_STRONG_ISOLATE) + text + POP_ISOLATE;
 }
 
+export function quoteName(name: string): string {
+  return `«${isolateName(name)}»`;
+}
+
 /** Keeps a serial, an address or a value with its unit left to right inside an Arabic sentence. */
 export function isolateLeftToRight(text: string): string {
   return LEFT_TO_RIGHT_ISOLATE + removeControls(text) + POP_ISOLATE;

@@ -1,4 +1,4 @@
-import { DAY_MS, isolateLeftToRight, isolateName, WEEKDAYS, type ScheduleInput, type Weekday } from "@qabas/contract";
+import { DAY_MS, isolateLeftToRight, quoteName, WEEKDAYS, type ScheduleInput, type Weekday } from "@qabas/contract";
 import type { StripDetails } from "../state/live/strip-details";
 import { formatTime } from "./format";
 import { t } from "./i18n";
@@ -19,7 +19,7 @@ export function describeDays(days: Weekday[]): string {
 }
 
 export function listOutletNames(outlets: OutletNames): string {
-  return outlets.map((outlet) => `«${isolateName(outlet.name)}»`).join(" و");
+  return outlets.map((outlet) => quoteName(outlet.name)).join(" و");
 }
 
 /** The action and its outlets: «إطفاء كل المنافذ». */

@@ -1,4 +1,4 @@
-import { isolateName } from "@qabas/contract";
+import { isolateName, quoteName } from "@qabas/contract";
 import type { StripLabels } from "./strip-labels.ts";
 
 export type StripName = Pick<StripLabels, "name" | "locationName">;
@@ -13,7 +13,7 @@ export function formatPlural(count: number, forms: PluralForms): string {
 
 /** Includes the location, because strips in different shops or floors often share a name. */
 export function formatStripName({ name, locationName }: StripName): string {
-  return `«${isolateName(name)}»${locationName === null ? "" : ` (${isolateName(locationName)})`}`;
+  return `${quoteName(name)}${locationName === null ? "" : ` (${isolateName(locationName)})`}`;
 }
 
 export function formatStrip(strip: StripName): string {
@@ -24,6 +24,6 @@ export function formatStrip(strip: StripName): string {
 export function formatOutlets(strip: StripLabels, outletIndexes: number[]): string {
   const names = strip.outlets
     .filter((outlet) => outletIndexes.includes(outlet.index))
-    .map((outlet) => `«${isolateName(outlet.name)}»`);
+    .map((outlet) => quoteName(outlet.name));
   return `${formatPlural(names.length, { one: "المنفذ", two: "المنفذين", other: "المنافذ" })} ${names.join(" و")}`;
 }

@@ -1,4 +1,4 @@
-import { isolateName, type Run } from "@qabas/contract";
+import { isolateName, quoteName, type Run } from "@qabas/contract";
 import { isFailedEntry } from "../../state/live/run-results";
 import { isStoredRun, type RunRequest } from "../../state/runs-store";
 import type { StripDetails } from "../../state/strips-store";
@@ -35,7 +35,7 @@ export function describeFailedOutlets({ entries }: Run, strips: StripDetails[]):
     const strip = strips.find(({ id }) => id === stripId);
     const outlet = strip?.outlets[outletIndex];
     if (!outlet) return [];
-    const name = `«${isolateName(outlet.name)}»`;
+    const name = quoteName(outlet.name);
     return hasSeveralStrips ? `${name} (${isolateName(strip.name)})` : name;
   });
   if (names.length === 0) return undefined;
