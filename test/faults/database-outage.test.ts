@@ -66,7 +66,7 @@ describe.each(["false", "true"])("with CLUSTER=%s", async (CLUSTER) => {
     const strip = await pairManualStrip(account);
     const phone = await connectPhone(account);
     const command = await sendCommand(account, strip, 0, true);
-    await waitUntil("the command has arrived", () => strip.device.commands.length);
+    await strip.device.waitForCommand(command.id);
 
     proxy.setMode("refuse");
     await strip.device.sendAck(command.id);
@@ -83,7 +83,7 @@ describe.each(["false", "true"])("with CLUSTER=%s", async (CLUSTER) => {
     const strip = await pairManualStrip(account);
     const phone = await connectPhone(account);
     const command = await sendCommand(account, strip, 0, true);
-    await waitUntil("the command has arrived", () => strip.device.commands.length);
+    await strip.device.waitForCommand(command.id);
     await server.query("UPDATE commands SET status = 'acked' WHERE id = $1", [command.id]);
     await strip.device.sendAck(command.id);
     expect((await phone.waitForEvent("ack")).payload.cmdId).toBe(command.id);

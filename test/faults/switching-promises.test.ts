@@ -98,7 +98,7 @@ describe.each(["qabas", "tasmota", "shelly"] as const)("a %s strip", (protocol) 
 
     test("a connection that stayed silent is reset at the deadline", async () => {
       const { account, strip, device } = await setUp();
-      device.setFaults({ dropAcks: true, stopReports: true });
+      device.interceptMessages(({ direction }) => (direction === "toGateway" ? [] : [0]));
       await sendCommand(account, strip, 0, true);
       await waitForDelivery(strip);
       await server.clock.advance(10_000);
