@@ -241,10 +241,9 @@ test("two processes fire each schedule and timer once, in order", async () => {
 
   // Both processes read the due rows, then wait for this lock, so that their claims race.
   const unlockTable = await lockTable(server, "schedules");
-  const clockJump = server.clock.setTime("2027-01-10T07:01Z");
+  server.clock.jumpTo("2027-01-10T07:01Z");
   await expect.poll(() => countBlockedStatements(server, "UPDATE schedules SET next_run_at")).toBe(2);
   await unlockTable();
-  await clockJump;
 
   await expect.poll(listSchedules).toMatchObject([{ lastResult: "ok" }, { lastResult: "ok" }]);
   await expect.poll(listTimers).toMatchObject([{ result: "ok" }]);

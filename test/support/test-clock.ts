@@ -1,9 +1,14 @@
 import { systemClock, type Clock } from "@qabas/server";
 
+interface RepeatingTask {
+  run(): Promise<void>;
+  latestRun: Promise<void>;
+}
+
 /** Real time plus an offset. Tasks repeat in real time, and also run after every jump. */
 export class TestClock implements Clock {
   private offsetMs = 0;
-  private readonly taskRunners = new Set<() => Promise<void>>();
+  private readonly tasks = new Set<RepeatingTask>();
 
   readonly now = (): number => Date.now() + this.offsetMs;
 
@@ -11,29 +16,40 @@ export class TestClock implements Clock {
     return this.offsetMs !== 0;
   }
 
-  repeat(intervalMs: number, task: () => Promise<void>): () => Promise<void> {
-    let latestRun = Promise.resolve();
-    // Chained, so that a run forced by a jump never overlaps one that the interval started.
-    const runTask = (): Promise<void> => {
-      latestRun = latestRun.then(() => (this.taskRunners.has(runTask) ? task() : undefined));
-      return latestRun;
-    };
-    this.taskRunners.add(runTask);
-    const stopRepeating = systemClock.repeat(intervalMs, runTask);
+  repeat(intervalMs: number, run: () => Promise<void>): () => Promise<void> {
+    const task = { run, latestRun: Promise.resolve() };
+    this.tasks.add(task);
+    const stopRepeating = systemClock.repeat(intervalMs, () => this.queueRun(task, task.latestRun));
     return async () => {
-      this.taskRunners.delete(runTask);
-      await Promise.all([stopRepeating(), latestRun]);
+      this.tasks.delete(task);
+      await Promise.all([stopRepeating(), task.latestRun]);
     };
   }
 
   /** Jumps by `durationMs`, then runs every task once, in the order of registration. */
-  async advance(durationMs: number): Promise<void> {
-    this.offsetMs += durationMs;
-    for (const runTask of this.taskRunners) await runTask();
+  advance(durationMs: number): Promise<void> {
+    return this.runTasksAfterJump(() => (this.offsetMs += durationMs));
   }
 
   /** Jumps forward or back to `time`, then runs every task once. */
-  async setTime(time: string | number | Date): Promise<void> {
-    await this.advance(new Date(time).getTime() - this.now());
+  setTime(time: string | number | Date): Promise<void> {
+    return this.runTasksAfterJump(() => this.jumpTo(time));
+  }
+
+  /** Only changes the time. Each task sees it at its next interval, so they race as in production. */
+  jumpTo(time: string | number | Date): void {
+    this.offsetMs = new Date(time).getTime() - Date.now();
+  }
+
+  /** Runs in progress end first, and no task sees the new time before those registered ahead of it have run. */
+  private runTasksAfterJump(jump: () => void): Promise<void> {
+    let previousRun = Promise.all([...this.tasks].map((task) => task.latestRun)).then(jump);
+    for (const task of this.tasks) previousRun = this.queueRun(task, previousRun);
+    return previousRun;
+  }
+
+  private queueRun(task: RepeatingTask, previousRun: Promise<void>): Promise<void> {
+    task.latestRun = previousRun.then(() => (this.tasks.has(task) ? task.run() : undefined));
+    return task.latestRun;
   }
 }
