@@ -8,7 +8,7 @@ import type { PlatformIssuers } from "./accounts/platform-issuers.ts";
 import { startAlerts } from "./alerts/alerts.ts";
 import type { PushSender } from "./alerts/push-sender.ts";
 import type { Clock } from "./clock.ts";
-import { connectClusterAdapter } from "./cluster/cluster-adapter.ts";
+import { createClusterAdapter } from "./cluster/cluster-adapter.ts";
 import { ProcessHints } from "./cluster/process-hints.ts";
 import type { ServerContext } from "./context.ts";
 import { createDatabasePools } from "./db/database.ts";
@@ -62,20 +62,26 @@ async function startComponents(
 
   const pools = createDatabasePools(settings.databaseUrl);
   const { database, commandDatabase } = pools;
-  const processLock = new ProcessLock(settings, () => {
-    pools.abortConnections();
-    // Phones read their strips again and are refused, so they stop showing the last states as live.
-    io.local.emit("changed", { resource: "strips" });
+  const cluster = settings.cluster ? createClusterAdapter(io, settings.databaseUrl, logger) : null;
+  const processLock = new ProcessLock(settings, {
+    // Phones are served only while the lock is held, so none gets a snapshot while this process is not listening.
+    prepareConnection: async (client) => cluster?.listenOn(client),
+    onLost(error) {
+      logger.warn({ err: error }, "database connection lost");
+      pools.abortConnections();
+      // Phones read their strips again and are refused, so they stop showing the last states as live.
+      io.local.emit("changed", { resource: "strips" });
+    },
   });
   addCleanup(() => processLock.release());
   addCleanup(() => pools.close());
+  if (cluster) addCleanup(() => cluster.close());
   await processLock.acquire();
   const jobs = new JobScheduler(clock, logger);
   addCleanup(() => jobs.stopJobs());
   jobs.scheduleJob("check database", LOCK_CHECK_INTERVAL_MS, () => processLock.check());
   await migrateDatabase(database);
 
-  if (settings.cluster) addCleanup(connectClusterAdapter(io, settings.databaseUrl, logger));
   const hints = new ProcessHints(io, settings.cluster);
   const live = new LiveChannel(io, clock, trackWatchers(io, hints, jobs));
   const models = defineStripModels(database);

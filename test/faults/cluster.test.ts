@@ -1,5 +1,6 @@
-import { afterEach, expect, test } from "vitest";
+import { afterEach, expect, onTestFinished, test } from "vitest";
 import { readOutletStates, sendCommand, switchOutlet, waitForOutcome } from "../support/commands.ts";
+import { startDatabaseProxy } from "../support/database-proxy.ts";
 import { bindAccount, connectPhone, pairStrip, registerAccount, requireSuccess } from "../support/index.ts";
 import { startSuiteServer } from "../support/suite.ts";
 import { connectManualStrip, findManualStrip, pairManualStrip, postClaim } from "../support/manual-strip.ts";
@@ -94,6 +95,25 @@ test("deleting the account on one process disconnects its strip on the other", a
   await switchOutlet(onStripServer, strip, 0, true);
   await requireSuccess(onPhoneServer.delete("/api/account", { password: onPhoneServer.password }));
   await expect.poll(() => strip.device.isConnected).toBe(false);
+});
+
+test("a phone that loads its strips as soon as a database outage ends misses no later event", async () => {
+  const proxy = await startDatabaseProxy(stripServer.databaseUrl);
+  onTestFinished(() => proxy.close());
+  const environment = { DATABASE_URL: proxy.url, LOG_LEVEL: "silent" };
+  const proxiedServer = await stripServer.startSecondServer({ environment });
+  onTestFinished(() => proxiedServer.stop());
+  const account = await registerAccount(stripServer);
+  const strip = await pairStrip(account);
+  const phone = await connectPhone(bindAccount(account, proxiedServer));
+
+  proxy.setMode("refuse");
+  await expect.poll(() => phone.socket.emitWithAck("subscribe", {})).toHaveProperty("error.code", "unavailable");
+  proxy.setMode("forward");
+  await expect.poll(() => phone.socket.emitWithAck("subscribe", {})).toHaveProperty("strips");
+
+  const command = await sendCommand(account, strip, 0, true);
+  expect((await phone.waitForEvent("ack")).payload.cmdId).toBe(command.id);
 });
 
 test("a process without CLUSTER=true refuses to join, and says why", async () => {

@@ -2,21 +2,25 @@ import pg from "pg";
 import { pino } from "pino";
 import { Server } from "socket.io";
 import { afterAll, expect, onTestFinished, test, vi } from "vitest";
-import { connectClusterAdapter } from "../../server/src/cluster/cluster-adapter.ts";
+import { createClusterAdapter } from "../../server/src/cluster/cluster-adapter.ts";
 import { waitUntil } from "../support/index.ts";
 import { startSuiteServer } from "../support/suite.ts";
 
 // The server creates the adapter's table.
 const { databaseUrl } = await startSuiteServer();
-const [sender, receiver] = [new Server(), new Server()];
-const disconnectFunctions = [sender, receiver].map((io) =>
-  connectClusterAdapter(io, databaseUrl, pino({ enabled: false })),
-);
-const onPing = vi.fn();
-receiver.on("ping", onPing);
-await waitUntil("the receiver listens", () => sender.serverSideEmit("ping") && onPing.mock.calls.length > 0);
 
-afterAll(() => Promise.all(disconnectFunctions.map((disconnect) => disconnect())));
+async function startClusterMember() {
+  const io = new Server();
+  const adapter = createClusterAdapter(io, databaseUrl, pino({ enabled: false }));
+  const client = new pg.Client(databaseUrl);
+  afterAll(() => Promise.all([adapter.close(), client.end()]));
+  await client.connect();
+  await adapter.listenOn(client);
+  return io;
+}
+
+const sender = await startClusterMember();
+const receiver = await startClusterMember();
 
 /** Emits every value in one tick, and resolves to the values that the receiver got. */
 async function transferValues(event: string, values: unknown[]) {

@@ -1,3 +1,4 @@
+import { EventEmitter } from "node:events";
 import { createAdapter } from "@socket.io/postgres-adapter";
 import pg from "pg";
 import type { Logger } from "pino";
@@ -5,29 +6,40 @@ import type { Server } from "socket.io";
 import { CONNECT_TIMEOUT_MS } from "../db/database.ts";
 import { batchNotifications } from "./notify-batching.ts";
 
-/** Connects `io` to the other processes. Returns the function that disconnects it. */
-export function connectClusterAdapter(io: Server, databaseUrl: string, logger: Logger): () => Promise<void> {
+// The adapter's channel for the main namespace.
+const LISTEN_SQL = 'LISTEN "socket.io#/"';
+
+export interface ClusterAdapter {
+  /** Receives the other processes' messages on `client`, from when this resolves until the connection ends. */
+  listenOn(client: pg.Client): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Connects `io` to the other processes. */
+export function createClusterAdapter(io: Server, databaseUrl: string, logger: Logger): ClusterAdapter {
   const logError = (error: unknown): void => logger.debug({ err: error }, "cluster message lost");
-  // One connection listens, which leaves one to publish, in order.
+  // One connection, so that messages are published in order.
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: 2,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
+    max: 1,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     query_timeout: CONNECT_TIMEOUT_MS,
   });
   pool.on("error", logError);
-  pool.on("connect", (client) => {
-    // The adapter neither handles an error on its listening connection nor returns it to the pool once it is lost.
-    client.on("error", logError);
-    client.once("end", () => {
-      if (client.listenerCount("notification") > 0) client.release(true);
-    });
-  });
-  io.adapter(createAdapter(batchNotifications(pool), { errorHandler: logError }));
-  return async () => {
-    await io.sockets.adapter.close();
-    await pool.end();
+
+  // Given a real connection, the adapter would not report when it listens, and would replace a lost one 1 to 3 s late.
+  const listener = Object.assign(new EventEmitter(), { query: () => undefined, release: () => undefined });
+  const adapterPool = { connect: () => listener, query: batchNotifications(pool) };
+  io.adapter(createAdapter(adapterPool as unknown as pg.Pool, { errorHandler: logError }));
+
+  return {
+    async listenOn(client) {
+      client.on("notification", (notification) => listener.emit("notification", notification));
+      await client.query(LISTEN_SQL);
+    },
+    async close() {
+      await io.sockets.adapter.close();
+      await pool.end();
+    },
   };
 }

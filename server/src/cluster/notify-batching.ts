@@ -7,18 +7,15 @@ const BATCH_NOTIFY_SQL = `
   SELECT count(pg_notify(channel, payload)) FROM unnest($1::text[], $2::text[]) AS message (channel, payload)`;
 
 /**
- * The part of `pool` that socket.io's adapter calls, with its notifications batched. The adapter makes one round trip
- * per event, and a busy process completes only one round trip per event loop iteration.
+ * `pool.query` for socket.io's adapter, with its notifications batched. The adapter makes one round trip per event,
+ * and a busy process completes only one round trip per event loop iteration.
  */
-export function batchNotifications(pool: pg.Pool): pg.Pool {
+export function batchNotifications(pool: pg.Pool): (sql: string, values: string[]) => Promise<unknown> {
   const notify = createBatcher(async (messages: string[][]) => {
     const channels = messages.map(([channel]) => channel);
     const payloads = messages.map(([, payload]) => payload);
     await pool.query(BATCH_NOTIFY_SQL, [channels, payloads]);
     return messages;
   });
-  return {
-    connect: () => pool.connect(),
-    query: (sql: string, values: string[]) => (sql === ADAPTER_NOTIFY_SQL ? notify(values) : pool.query(sql, values)),
-  } as pg.Pool;
+  return (sql, values) => (sql === ADAPTER_NOTIFY_SQL ? notify(values) : pool.query(sql, values));
 }

@@ -8,6 +8,12 @@ const LOCK_WAIT_MS = 1500;
 const IDLE_SESSION_TIMEOUT_MS = 8000;
 const LOCK_NOT_AVAILABLE = "55P03";
 
+interface LockHooks {
+  /** Runs on each new connection, before the lock counts as held. */
+  prepareConnection(client: pg.Client): Promise<void>;
+  onLost(error: unknown): void;
+}
+
 /**
  * An advisory lock on a dedicated connection: exclusive, or shared with `CLUSTER=true`.
  * Checking that connection is also how the server detects the start and end of a database outage.
@@ -17,7 +23,7 @@ export class ProcessLock {
 
   constructor(
     private readonly settings: Pick<Settings, "databaseUrl" | "cluster">,
-    private readonly onLost: () => void,
+    private readonly hooks: LockHooks,
   ) {}
 
   get isHeld(): boolean {
@@ -31,13 +37,13 @@ export class ProcessLock {
       query_timeout: CONNECT_TIMEOUT_MS,
       lock_timeout: LOCK_WAIT_MS,
     });
-    // The next check's query fails with the cause.
-    client.on("error", () => undefined);
+    client.on("error", (error) => this.handleConnectionError(client, error));
     try {
       await client.connect();
       await client.query(`SET idle_session_timeout = ${IDLE_SESSION_TIMEOUT_MS}`);
       const lockFunction = this.settings.cluster ? "pg_advisory_lock_shared" : "pg_advisory_lock";
       await client.query(`SELECT ${lockFunction}(hashtext('qabas:process'))`);
+      await this.hooks.prepareConnection(client);
       this.client = client;
     } catch (error) {
       void client.end();
@@ -52,12 +58,12 @@ export class ProcessLock {
 
   /** Checks the connection, or takes the lock again after it was lost. Rejects while the lock is not held. */
   async check(): Promise<void> {
-    if (!this.client) return this.acquire();
+    const { client } = this;
+    if (!client) return this.acquire();
     try {
-      await this.client.query("SELECT 1");
+      await client.query("SELECT 1");
     } catch (error) {
-      void this.release();
-      this.onLost();
+      this.handleConnectionError(client, error);
       throw error;
     }
   }
@@ -66,5 +72,11 @@ export class ProcessLock {
     const { client } = this;
     this.client = null;
     await client?.end();
+  }
+
+  private handleConnectionError(client: pg.Client, error: unknown): void {
+    if (client !== this.client) return;
+    void this.release();
+    this.hooks.onLost(error);
   }
 }
