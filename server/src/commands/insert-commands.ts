@@ -1,6 +1,6 @@
 import { LIMITS, type Action, type CommandSource } from "@qabas/contract";
 import type { Sequelize } from "sequelize";
-import { queryPrepared } from "../db/query.ts";
+import { queryJsonRows } from "../db/query.ts";
 import type { StoredCommand } from "./stored-command.ts";
 
 export interface CommandRequest {
@@ -56,9 +56,11 @@ const INSERT_COMMANDS_SQL = `
     FROM checked WHERE refusal IS NULL
     ON CONFLICT DO NOTHING RETURNING sequence
   )
-  SELECT strip_id AS "stripId", sequence::float8,
-    CASE WHEN sequence NOT IN (SELECT sequence FROM inserted) THEN coalesce(refusal, 'id_taken') END AS refusal
-  FROM checked ORDER BY ordinality`;
+  SELECT json_agg(result) FROM (
+    SELECT strip_id AS "stripId", sequence,
+      CASE WHEN sequence NOT IN (SELECT sequence FROM inserted) THEN coalesce(refusal, 'id_taken') END AS refusal
+    FROM checked ORDER BY ordinality
+  ) AS result`;
 
 function toInsertResult(request: CommandRequest, row: InsertRow): InsertResult {
   if (row.refusal) return row;
@@ -79,7 +81,7 @@ function toInsertResult(request: CommandRequest, row: InsertRow): InsertResult {
 
 /** Checks and stores a batch of commands in one statement. Returns one result per request, by index. */
 export async function insertCommands(database: Sequelize, requests: CommandRequest[]): Promise<InsertResult[]> {
-  const rows = await queryPrepared<InsertRow>(database, "insert_commands", INSERT_COMMANDS_SQL, [
+  const rows = await queryJsonRows<InsertRow>(database, "insert_commands", INSERT_COMMANDS_SQL, [
     JSON.stringify(requests),
   ]);
   return requests.map((request, index) => toInsertResult(request, rows[index] as InsertRow));

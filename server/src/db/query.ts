@@ -34,3 +34,14 @@ export async function queryPrepared<Row extends object>(
     database.connectionManager.releaseConnection(connection);
   }
 }
+
+/** `queryPrepared` for a statement that ends in `SELECT json_agg(...)`. One JSON value parses faster than many rows. */
+export async function queryJsonRows<Row extends object>(
+  database: Sequelize,
+  name: string,
+  sql: string,
+  parameters: unknown[],
+): Promise<Row[]> {
+  const [result] = await queryPrepared<{ json_agg: Row[] | null }>(database, name, sql, parameters);
+  return result?.json_agg ?? [];
+}

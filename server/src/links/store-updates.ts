@@ -1,6 +1,6 @@
 import type { CommandOutcome } from "@qabas/contract";
 import type { Sequelize } from "sequelize";
-import { queryPrepared } from "../db/query.ts";
+import { queryJsonRows } from "../db/query.ts";
 import type { OutletChangedEvent } from "../events.ts";
 import type { LiveState } from "../strips/live-state.ts";
 import type { HeldStrip } from "./link-queries.ts";
@@ -61,12 +61,14 @@ const STORE_UPDATES_SQL = `
         AND outlet_index = "outletIndex" AND state = change.state
     ) = 0
   )
-  SELECT position, max(revision) AS revision, bool_or(online) AS online, bool_or(was_online) AS "wasOnline",
-    coalesce(json_agg(id) FILTER (WHERE id IS NOT NULL), '[]') AS "endedCommandIds"
-  FROM (
-    SELECT position, revision, online, was_online, NULL AS id FROM stored
-    UNION ALL SELECT position, NULL, NULL, NULL, id FROM ended
-  ) AS written GROUP BY position`;
+  SELECT json_agg(result) FROM (
+    SELECT position, max(revision)::text AS revision, bool_or(online) AS online, bool_or(was_online) AS "wasOnline",
+      coalesce(json_agg(id) FILTER (WHERE id IS NOT NULL), '[]') AS "endedCommandIds"
+    FROM (
+      SELECT position, revision, online, was_online, NULL AS id FROM stored
+      UNION ALL SELECT position, NULL, NULL, NULL, id FROM ended
+    ) AS written GROUP BY position
+  ) AS result`;
 
 /**
  * Stores states, command outcomes and activity in one statement, so that an ack and its effect are never seen apart.
@@ -91,5 +93,5 @@ export function storeUpdates(database: Sequelize, updates: StateUpdate[]): Promi
       .map((change) => ({ position, ...change })),
   );
   const parameters = [states, outcomes, changes].map((rows) => JSON.stringify(rows));
-  return queryPrepared(database, "store_updates", STORE_UPDATES_SQL, parameters);
+  return queryJsonRows(database, "store_updates", STORE_UPDATES_SQL, parameters);
 }

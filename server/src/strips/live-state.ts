@@ -1,4 +1,5 @@
 import { TIMINGS, toAction, type OutletState, type StripState } from "@qabas/contract";
+import { formatTimestamp } from "../format-timestamp.ts";
 import type { StripInfo, StripReport } from "../gateway/types.ts";
 import type { StripStateRow } from "./models.ts";
 
@@ -90,7 +91,7 @@ export function toStripState(row: Omit<StripStateRow, "epoch">): StripState {
     stripId: row.stripId,
     revision: Number(row.revision),
     online: row.online,
-    lastSeenAt: row.lastSeenAt.toISOString(),
+    lastSeenAt: formatTimestamp(row.lastSeenAt.getTime()),
     watts: row.online ? row.watts : null,
     outlets: row.outlets.map(({ state, watts }) => (row.online ? { state, watts } : { state: "unknown", watts: null })),
   };
