@@ -1,5 +1,6 @@
 import type { EnergyQuery, EnergyReport } from "@qabas/contract";
 import type { ServerContext } from "../context.ts";
+import { formatTimestamp } from "../format-timestamp.ts";
 import { ApiError } from "../http/api-error.ts";
 import type { StripRow } from "../strips/models.ts";
 import { getUtcOffsetMinutes } from "../strips/time-zone.ts";
@@ -29,7 +30,7 @@ export async function readEnergyReport(
   const report: EnergyReport = { ...sumSamples(samples), periods: [], points: [] };
   calendarRange.periodStarts.forEach((start, index, periodStarts) => {
     const end = periodStarts[index + 1] ?? calendarRange.end;
-    const periodStart = new Date(start).toISOString();
+    const periodStart = formatTimestamp(start);
     const totals = sumSamples(samples.filter((sample) => sample.periodStart >= start && sample.periodStart < end));
     report.periods.push({ periodStart, utcOffsetMinutes: getUtcOffsetMinutes(strip.timeZone, start) });
     if (totals.periodMinutes > 0) report.points.push({ stripId: strip.id, outletIndex, periodStart, ...totals });

@@ -1,5 +1,6 @@
 import { subscribeRequestSchema, type Snapshot } from "@qabas/contract";
 import type { ServerContext } from "../context.ts";
+import { formatTimestamp } from "../format-timestamp.ts";
 import type { AccessGuard } from "../http/access-guard.ts";
 import { toErrorBody } from "../http/error-handler.ts";
 import { parseInput } from "../http/request-input.ts";
@@ -15,7 +16,7 @@ async function subscribeToStrips(context: ServerContext, socket: LiveSocket, req
   // Joining comes first, so that every change is either in the snapshot or sent as an event.
   await socket.join(owned.map((strip) => getRoomName("strip", strip.id)));
   const strips = await readStrips(context, filter);
-  return { serverTime: new Date(context.clock.now()).toISOString(), strips };
+  return { serverTime: formatTimestamp(context.clock.now()), strips };
 }
 
 /** Admits phones with a valid session, answers their subscriptions, and drops them when the session ends. */

@@ -39,6 +39,7 @@ export function isOfflineAt({ lastSeenAt }: StoredLiveState, time: number): bool
 
 /** Records a message. After an outage, nothing reported before it counts as known. */
 export function markSeen(state: LiveState, receivedAt: number): LiveState {
+  // Runs for every message, and V8 builds a literal faster than a spread that overrides a field.
   const { watts, outlets, meterReadTimes } = state;
   const lastSeenAt = Math.max(state.lastSeenAt, receivedAt);
   if (!isOfflineAt(state, receivedAt)) return { lastSeenAt, watts, outlets, meterReadTimes };

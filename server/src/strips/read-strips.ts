@@ -1,6 +1,7 @@
 import { targetsOutlet, type PendingCommand, type Strip } from "@qabas/contract";
 import { readPendingCommands } from "../commands/command-queries.ts";
 import type { ServerContext } from "../context.ts";
+import { formatTimestamp } from "../format-timestamp.ts";
 import { groupBy } from "../group-by.ts";
 import { requireFound } from "../http/api-error.ts";
 import { toStripState } from "./live-state.ts";
@@ -30,7 +31,7 @@ export async function readStrips({ models, database, clock }: ServerContext, fil
       cmdId: command.id,
       outlet: command.outletIndex,
       on: command.action === "on",
-      deadline: new Date(command.deadline).toISOString(),
+      deadline: formatTimestamp(command.deadline),
     }));
     return [
       {
